@@ -1,0 +1,40 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify',
+  '@gorhom',
+  '@dr.pogodin',
+  '@op-engineering',
+  'lucide-react-native',
+  'standard-navigation',
+  'three',
+  'uuid',
+];
+
+const sharedOptions = {
+  transform: { '\\.(m?js|jsx|ts|tsx)$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+};
+
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src/domain,src/data,dev,test}/**/*.test.js'],
+      testPathIgnorePatterns: ['<rootDir>/src/data/hooks/'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: [
+        '<rootDir>/src/{components,data/hooks,i18n,navigation,platform,screens,theme}/**/*.test.js',
+        '<rootDir>/src/*.test.js',
+      ],
+    },
+  ],
+};
