@@ -1,0 +1,26 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { createFileSystem } from './fileSystem';
+import { createImageResizer } from './imageResizer';
+import { createDocumentPicker, createPhotoLibrary, createSharing } from './pickers';
+
+/**
+ * The services for Jest, scripts and benchmarks: files in a new temporary directory, which
+ * `dispose()` deletes, and pickers that the caller scripts.
+ */
+export function createNodeServices() {
+  const rootDirectory = mkdtempSync(path.join(os.tmpdir(), 'witherline-'));
+  const fileSystem = createFileSystem(rootDirectory);
+  return {
+    fileSystem,
+    imageResizer: createImageResizer(fileSystem),
+    photoLibrary: createPhotoLibrary(fileSystem),
+    documentPicker: createDocumentPicker(fileSystem),
+    sharing: createSharing(fileSystem),
+    datePicker: { DatePicker: () => null },
+    haptics: { triggerSelection() {}, triggerSuccess() {} },
+    deviceLocale: { getCountry: () => 'GB', getLanguageTag: () => 'en-GB' },
+    dispose: () => rmSync(rootDirectory, { recursive: true, force: true }),
+  };
+}
