@@ -1,0 +1,12 @@
+/** True at the four locations across the back, which have a left side, a right side and widths. */
+export function isNamedLocation({ location }) {
+  return location !== 'other';
+}
+
+/** Returns a key that is equal for two records exactly when they share a location. */
+export function getLocationKey({ location, locationLabel }) {
+  if (isNamedLocation({ location })) {
+    return location;
+  }
+  return `other:${(locationLabel ?? '').trim().normalize('NFC').toLowerCase()}`;
+}
