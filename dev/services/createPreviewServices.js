@@ -1,0 +1,26 @@
+import { createDatePicker } from './datePicker';
+import { createDeviceLocale } from './deviceLocale';
+import { createDocumentPicker } from './documentPicker';
+import { createFileSystem } from './fileSystem';
+import { createImageResizer } from './imageResizer';
+import { createPhotoLibrary } from './photoLibrary';
+import { createSharing } from './sharing';
+
+/**
+ * Creates the preview's stand-ins in the states that `searchParams` selects. Browser flows reach
+ * them as `window.previewServices`.
+ */
+export async function createPreviewServices(searchParams) {
+  const fileSystem = await createFileSystem(searchParams);
+  window.previewServices = {
+    fileSystem,
+    imageResizer: createImageResizer(fileSystem),
+    photoLibrary: createPhotoLibrary(fileSystem),
+    documentPicker: createDocumentPicker(fileSystem, searchParams),
+    sharing: createSharing(fileSystem, searchParams),
+    datePicker: createDatePicker(),
+    haptics: { triggerSelection() {}, triggerSuccess() {} },
+    deviceLocale: createDeviceLocale(searchParams),
+  };
+  return window.previewServices;
+}
