@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+import { Text } from './Text';
+
+/** Puts a label above an input, and its `errorMessage` or `hint` below. */
+export function Field({ label, hint, errorMessage, style, children }) {
+  return (
+    <View style={[styles.field, style]}>
+      <Text variant="captionStrong" color="textSecondary" style={styles.text}>
+        {label}
+      </Text>
+      {children}
+      {errorMessage ? (
+        <Text role="alert" aria-live="polite" variant="caption" color="danger" style={styles.text}>
+          {errorMessage}
+        </Text>
+      ) : null}
+      {hint && !errorMessage ? (
+        <Text variant="caption" color="textSecondary" style={styles.text}>
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  text: { paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,3 @@
+export function AdjustmentHistoryScreen() {
+  return null;
+}

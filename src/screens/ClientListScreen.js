@@ -1,0 +1,3 @@
+export function ClientListScreen() {
+  return null;
+}

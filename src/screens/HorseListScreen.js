@@ -1,0 +1,3 @@
+export function HorseListScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReportBuilderScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VisitFormScreen() {
+  return null;
+}
