@@ -52,6 +52,10 @@ async function computeSha256(filePath) {
 
 function decodeBase64(base64) {
   const buffer = Buffer.from(base64, 'base64');
+  // Node skips invalid characters, where the phone throws.
+  if (buffer.length !== Buffer.byteLength(base64, 'base64')) {
+    throw new Error('Input is not valid base64-encoded data');
+  }
   return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.length);
 }
 

@@ -3,11 +3,15 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 
 /** Copies `sourcePath` into the cache directory, as a system picker does. */
-async function createTemporaryCopy(fileSystem, sourcePath) {
+async function createTemporaryCopy(fileSystem, sourcePath, maxByteSize = Infinity) {
+  const name = path.basename(sourcePath);
+  const byteSize = await fileSystem.getByteSize(sourcePath);
+  if (byteSize > maxByteSize) {
+    return { path: null, name, byteSize };
+  }
   const copyPath = `${fileSystem.cacheDirectory}/${randomUUID()}${path.extname(sourcePath)}`;
   await fileSystem.copyFile(sourcePath, copyPath);
-  const byteSize = await fileSystem.getByteSize(copyPath);
-  return { path: copyPath, name: path.basename(sourcePath), byteSize };
+  return { path: copyPath, name, byteSize };
 }
 
 /** `pickPhoto` returns the photos given to `enqueuePhoto` in order, then null (cancelled). */
@@ -35,9 +39,11 @@ export function createDocumentPicker(fileSystem) {
   return {
     savedFiles,
     enqueueFiles: sourcePaths => queuedSelections.push(sourcePaths),
-    pickFiles() {
+    pickFiles({ maxByteSize }) {
       const sourcePaths = queuedSelections.shift() ?? [];
-      return Promise.all(sourcePaths.map(source => createTemporaryCopy(fileSystem, source)));
+      return Promise.all(
+        sourcePaths.map(source => createTemporaryCopy(fileSystem, source, maxByteSize)),
+      );
     },
     async saveFile(options) {
       savedFiles.push({ ...options, bytes: await fs.readFile(options.path) });

@@ -10,11 +10,17 @@ function chooseFiles({ accept = '', multiple = false }) {
   }).finally(() => input.remove());
 }
 
-/** Lets the user choose files and copies each into the cache directory, as a system picker does. */
-export async function pickTemporaryCopies(fileSystem, chooserOptions) {
+/**
+ * Lets the user choose files and copies each into the cache directory, as a system picker does. A
+ * file larger than `maxByteSize` is not copied, and its `path` is null.
+ */
+export async function pickTemporaryCopies(fileSystem, { maxByteSize, ...chooserOptions }) {
   const files = await chooseFiles(chooserOptions);
   return Promise.all(
     files.map(async file => {
+      if (file.size > maxByteSize) {
+        return { path: null, name: file.name, byteSize: file.size };
+      }
       const path = `${fileSystem.cacheDirectory}/${crypto.randomUUID()}-${file.name}`;
       // A Blob made from the File itself would still refer to the original on disk.
       await fileSystem.appendBlob(path, await new Response(file.stream()).blob());

@@ -6,7 +6,8 @@ import { downloadFile, pickTemporaryCopies } from './browserFiles';
  */
 export function createDocumentPicker(fileSystem, searchParams) {
   return {
-    pickFiles: ({ allowMultiple }) => pickTemporaryCopies(fileSystem, { multiple: allowMultiple }),
+    pickFiles: ({ allowMultiple, maxByteSize }) =>
+      pickTemporaryCopies(fileSystem, { multiple: allowMultiple, maxByteSize }),
     async saveFile(options) {
       if (searchParams.get('save') === 'cancel') {
         return false;
