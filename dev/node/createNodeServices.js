@@ -1,18 +1,21 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { createDatabase } from './database';
 import { createFileSystem } from './fileSystem';
 import { createImageResizer } from './imageResizer';
 import { createDocumentPicker, createPhotoLibrary, createSharing } from './pickers';
 
 /**
- * The services for Jest, scripts and benchmarks: files in a new temporary directory, which
- * `dispose()` deletes, and pickers that the caller scripts.
+ * The services for Jest, scripts and benchmarks: an in-memory database, files in a new temporary
+ * directory, which `dispose()` deletes, and pickers that the caller scripts.
  */
 export function createNodeServices() {
   const rootDirectory = mkdtempSync(path.join(os.tmpdir(), 'witherline-'));
   const fileSystem = createFileSystem(rootDirectory);
+  const database = createDatabase();
   return {
+    database,
     fileSystem,
     imageResizer: createImageResizer(fileSystem),
     photoLibrary: createPhotoLibrary(fileSystem),
@@ -21,6 +24,9 @@ export function createNodeServices() {
     datePicker: { DatePicker: () => null },
     haptics: { triggerSelection() {}, triggerSuccess() {} },
     deviceLocale: { getCountry: () => 'GB', getLanguageTag: () => 'en-GB' },
-    dispose: () => rmSync(rootDirectory, { recursive: true, force: true }),
+    dispose() {
+      database.close();
+      rmSync(rootDirectory, { recursive: true, force: true });
+    },
   };
 }

@@ -1,3 +1,4 @@
+import { createDatabase } from './database';
 import { createDatePicker } from './datePicker';
 import { createDeviceLocale } from './deviceLocale';
 import { createDocumentPicker } from './documentPicker';
@@ -13,6 +14,10 @@ import { createSharing } from './sharing';
 export async function createPreviewServices(searchParams) {
   const fileSystem = await createFileSystem(searchParams);
   window.previewServices = {
+    database: createDatabase({
+      isStorageFull: fileSystem.isStorageFull,
+      isUnreadable: searchParams.get('database') === 'unreadable',
+    }),
     fileSystem,
     imageResizer: createImageResizer(fileSystem),
     photoLibrary: createPhotoLibrary(fileSystem),

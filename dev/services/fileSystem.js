@@ -122,6 +122,7 @@ export async function createFileSystem(searchParams) {
       }));
     },
     getFreeBytes: async () => capacityBytes - store.getTotalBytes(),
+    isStorageFull: () => store.getTotalBytes() >= capacityBytes,
     setFreeBytes(byteCount) {
       capacityBytes = store.getTotalBytes() + byteCount;
     },
