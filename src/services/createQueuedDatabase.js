@@ -1,4 +1,5 @@
 import { AppError } from '../domain/AppError';
+import { createTaskQueue } from '../domain/createTaskQueue';
 
 const SQLITE_FULL = 13;
 
@@ -11,14 +12,8 @@ const SQLITE_FULL = 13;
  * `transaction.execute`; a call of the service would wait for the transaction to end.
  */
 export function createQueuedDatabase(openConnection) {
+  const enqueue = createTaskQueue();
   let connection = null;
-  let queueTail = Promise.resolve();
-
-  function enqueue(operation) {
-    const result = queueTail.then(operation);
-    queueTail = result.catch(() => {});
-    return result;
-  }
 
   async function execute(sql, params = []) {
     try {

@@ -155,9 +155,13 @@ export const recordSchemas = {
   }),
 };
 
-/** Returns `fields` as a record of `tableName`, or throws AppError('invalidRecord'). */
-export function parseRecord(tableName, fields) {
-  const { data, error } = recordSchemas[tableName].safeParse(fields);
+/**
+ * Returns `fields` as a record of `tableName` that is saved now, or throws
+ * AppError('invalidRecord').
+ */
+export function parseSavedRecord(tableName, fields) {
+  const updatedAt = new Date().toISOString();
+  const { data, error } = recordSchemas[tableName].safeParse({ ...fields, updatedAt });
   if (error) {
     throw new AppError('invalidRecord', { tableName, field: error.issues[0].path[0] }, error);
   }

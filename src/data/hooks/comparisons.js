@@ -1,0 +1,9 @@
+import { useDeleteMutation, useRecordQueryById, useSaveMutation } from './recordQueries';
+
+export const useHorseComparisons = horseId =>
+  useRecordQueryById('comparisons', 'listByHorse', horseId);
+export const useComparison = comparisonId => useRecordQueryById('comparisons', 'get', comparisonId);
+export const useSaveComparison = () => useSaveMutation('comparisons');
+export const useComparisonDeleteImpact = comparisonId =>
+  useRecordQueryById('comparisons', 'getDeleteImpact', comparisonId);
+export const useDeleteComparison = () => useDeleteMutation('comparisons');

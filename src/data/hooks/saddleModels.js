@@ -1,0 +1,16 @@
+import { addSaddleModel } from '../media/addSaddleModel';
+import {
+  useDeleteMutation,
+  useRecordMutation,
+  useRecordQuery,
+  useRecordQueryById,
+} from './recordQueries';
+
+export const useSaddleModels = () =>
+  useRecordQuery(['saddleModels', 'list'], ({ saddleModels }) => saddleModels.list());
+export const useSaddleModel = modelId => useRecordQueryById('saddleModels', 'get', modelId);
+export const useAddSaddleModel = () =>
+  useRecordMutation((options, services) => addSaddleModel(services, options));
+export const useRenameSaddleModel = () =>
+  useRecordMutation((options, { repositories }) => repositories.saddleModels.rename(options));
+export const useDeleteSaddleModel = () => useDeleteMutation('saddleModels');

@@ -1,0 +1,15 @@
+import {
+  useRecordMutation,
+  useRecordQuery,
+  useRecordQueryById,
+  useSaveMutation,
+} from './recordQueries';
+
+export const useFitterProfile = () =>
+  useRecordQuery(['fitterProfile'], ({ fitterProfile }) => fitterProfile.get());
+export const useSaveFitterProfile = () => useSaveMutation('fitterProfile');
+export const usePreference = key => useRecordQueryById('preferences', 'get', key);
+export const useSetPreference = () =>
+  useRecordMutation(({ key, value }, { repositories }) => repositories.preferences.set(key, value));
+export const useStorageUsed = () =>
+  useRecordQuery(['storage'], ({ storage }) => storage.getUsedBytes());
