@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@gorhom',
   '@dr.pogodin',
   '@op-engineering',
+  'exifreader',
   'lucide-react-native',
   'standard-navigation',
   'three',
