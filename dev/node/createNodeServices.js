@@ -4,6 +4,7 @@ import path from 'node:path';
 import { createDatabase } from './database';
 import { createFileSystem } from './fileSystem';
 import { createImageResizer } from './imageResizer';
+import { createPdf } from './pdf';
 import { createDocumentPicker, createPhotoLibrary, createSharing } from './pickers';
 
 /**
@@ -20,6 +21,7 @@ export function createNodeServices() {
     imageResizer: createImageResizer(fileSystem),
     photoLibrary: createPhotoLibrary(fileSystem),
     documentPicker: createDocumentPicker(fileSystem),
+    pdf: createPdf(fileSystem),
     sharing: createSharing(fileSystem),
     datePicker: { DatePicker: () => null },
     haptics: { triggerSelection() {}, triggerSuccess() {} },

@@ -4,6 +4,7 @@ import { createDeviceLocale } from './deviceLocale';
 import { createDocumentPicker } from './documentPicker';
 import { createFileSystem } from './fileSystem';
 import { createImageResizer } from './imageResizer';
+import { createPdf } from './pdf';
 import { createPhotoLibrary } from './photoLibrary';
 import { createSharing } from './sharing';
 
@@ -22,6 +23,7 @@ export async function createPreviewServices(searchParams) {
     imageResizer: createImageResizer(fileSystem),
     photoLibrary: createPhotoLibrary(fileSystem),
     documentPicker: createDocumentPicker(fileSystem, searchParams),
+    pdf: createPdf(fileSystem, searchParams),
     sharing: createSharing(fileSystem, searchParams),
     datePicker: createDatePicker(),
     haptics: { triggerSelection() {}, triggerSuccess() {} },

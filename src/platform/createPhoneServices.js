@@ -7,6 +7,7 @@ import { createFileSystem } from './fileSystem';
 import { createGravitySensor } from './gravitySensor';
 import { createHaptics } from './haptics';
 import { createImageResizer } from './imageResizer';
+import { createPdf } from './pdf';
 import { createPhotoLibrary } from './photoLibrary';
 import { createSharing } from './sharing';
 
@@ -22,6 +23,7 @@ export function createPhoneServices() {
     imageResizer: createImageResizer(fileSystem),
     photoLibrary: createPhotoLibrary(),
     documentPicker: createDocumentPicker(fileSystem),
+    pdf: createPdf(),
     sharing: createSharing(),
     camera: createCamera(),
     gravitySensor: createGravitySensor(),
