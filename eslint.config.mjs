@@ -81,8 +81,16 @@ export default [
         'error',
         {
           mode: 'jsx-only',
+          callees: { exclude: ['(i18n\\.)?t', 'formatDate', 'includes', 'startsWith'] },
           'jsx-attributes': {
-            include: ['.*[lL]abel', '.*[hH]int', '.*[tT]itle', 'message', 'placeholder'],
+            include: [
+              '.*[lL]abel',
+              'hint',
+              'accessibilityHint',
+              '.*[tT]itle',
+              'message',
+              'placeholder',
+            ],
           },
         },
       ],

@@ -32,6 +32,9 @@ module.exports = {
       ...sharedOptions,
       displayName: 'app',
       preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['<rootDir>/test/setupCanvasKit.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/setupApp.js'],
       testMatch: [
         '<rootDir>/src/{components,data/hooks,i18n,navigation,platform,screens,theme}/**/*.test.js',
         '<rootDir>/src/*.test.js',

@@ -40,5 +40,6 @@ export const SCREENS = {
   SavedModels: createLazyScreen('SavedModelsScreen', () => import('../screens/SavedModelsScreen')),
   SavedModel: createLazyScreen('SavedModelScreen', () => import('../screens/SavedModelScreen')),
   Settings: createLazyScreen('SettingsScreen', () => import('../screens/SettingsScreen')),
+  Letterhead: createLazyScreen('LetterheadScreen', () => import('../screens/LetterheadScreen')),
   About: createLazyScreen('AboutScreen', () => import('../screens/AboutScreen')),
 };

@@ -1,5 +1,5 @@
-import Svg, { Path } from 'react-native-svg';
 import { StyleSheet } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 

@@ -1,0 +1,5 @@
+const { loadCanvasKit } = require('../dev/node/loadCanvasKit');
+
+module.exports = async function setUpCanvasKit() {
+  global.CanvasKit = await loadCanvasKit();
+};
