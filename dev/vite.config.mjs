@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { defineConfig } from 'vite';
+import { createPrintPlugin } from './pdf/printPlugin.mjs';
 import { createBabelPlugin } from './preview/babelPlugin.mjs';
 import { createLinksPlugin } from './preview/linksPlugin.mjs';
 
@@ -14,7 +15,7 @@ export default defineConfig({
   cacheDir: path.join(projectDirectory, 'node_modules/.vite'),
   clearScreen: false,
   define,
-  plugins: [createBabelPlugin(), createLinksPlugin()],
+  plugins: [createBabelPlugin(), createLinksPlugin(), createPrintPlugin()],
   resolve: {
     extensions,
     alias: [

@@ -62,13 +62,14 @@ export function OverlayView({ tracings, comparison }) {
 
 /** A tap or a sideways drag calls `onProbe`; a vertical drag is left to scroll the screen. */
 function useProbeGesture(enabled, onProbe) {
-  const options = { enabled, runOnJS: true, onActivate: onProbe };
   const drag = usePanGesture({
-    ...options,
+    enabled,
+    runOnJS: true,
     activeOffsetX: [-spacing.xs, spacing.xs],
     onUpdate: onProbe,
   });
-  return useCompetingGestures(drag, useTapGesture(options));
+  const tap = useTapGesture({ enabled, runOnJS: true, onActivate: onProbe });
+  return useCompetingGestures(drag, tap);
 }
 
 function ProbeCaption({ probe, grid }) {
