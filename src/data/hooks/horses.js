@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useServices } from '../../services';
+import { HORSE_PAGE_SIZE } from '../repositories/horses';
 import {
   getRecordQueryKey,
   useDeleteMutation,
@@ -7,8 +8,6 @@ import {
   useRecordQueryById,
   useSaveMutation,
 } from './recordQueries';
-
-export const HORSE_PAGE_SIZE = 40;
 
 function getNextOffset(lastPage, pages) {
   const offset = pages.length * HORSE_PAGE_SIZE;

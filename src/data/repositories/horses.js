@@ -2,6 +2,8 @@ import { parseSavedRecord } from '../../domain/validation/recordSchemas';
 import { deleteRecord, getFieldsSql, queryRow, queryRows, upsertRecord } from './records';
 import { FRONT_TRACING_FIRST, getSearchCondition, NEWEST_VISIT_FIRST } from './sqlFragments';
 
+export const HORSE_PAGE_SIZE = 40;
+
 const FROM_HORSES = 'FROM horses LEFT JOIN clients ON clients.id = horses.clientId';
 const LAST_VISIT_DATE = '(SELECT max(visitDate) FROM visits WHERE horseId = horses.id)';
 
