@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import Pdf from 'react-native-pdf';
 import RNPrint from 'react-native-print';
+import { createTaskQueue } from '../domain/createTaskQueue';
 import { printColors } from '../theme/printColors';
 
 // iOS never settles if its web view fails to load. Android rejects by itself after 30 s.
@@ -54,17 +55,10 @@ function PdfView({ path, zoom, maxZoom, style, onPageChange, onError }) {
 }
 
 export function createPdf() {
-  let previousConversion = Promise.resolve();
-
   // During a conversion, which cannot be cancelled, Android rejects another and iOS loses the first.
-  function convertHtml(options) {
-    const conversion = previousConversion.then(() => runConversion(options));
-    previousConversion = conversion.catch(() => {});
-    return conversion;
-  }
-
+  const enqueueConversion = createTaskQueue();
   return {
-    convertHtml,
+    convertHtml: options => enqueueConversion(() => runConversion(options)),
     readFontBase64,
     printFile: ({ path, jobName }) => RNPrint.print({ filePath: path, jobName }),
     PdfView,

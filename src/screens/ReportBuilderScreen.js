@@ -1,3 +1,52 @@
-export function ReportBuilderScreen() {
-  return null;
+import FileText from 'lucide-react-native/icons/file-text';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import { PendingScreen, Screen } from '../components/Screen';
+import { useHorseComparisons } from '../data/hooks/comparisons';
+import { useHorse } from '../data/hooks/horses';
+import { usePreference } from '../data/hooks/settings';
+import { useHorseTimeline } from '../data/hooks/visits';
+import { ReportForm } from './ReportBuilder/ReportForm';
+import { PAPER_PREFERENCE_KEY } from './ReportBuilder/useReportForm';
+
+export function ReportBuilderScreen({ route, navigation }) {
+  const { horseId } = route.params;
+  const { t } = useTranslation();
+  const horseQuery = useHorse(horseId);
+  const visitsQuery = useHorseTimeline(horseId);
+  const comparisonsQuery = useHorseComparisons(horseId);
+  const paperQuery = usePreference(PAPER_PREFERENCE_KEY);
+  const queries = [horseQuery, visitsQuery, comparisonsQuery, paperQuery];
+  const title = t('reportBuilder.title');
+
+  if (!horseQuery.data || queries.some(query => query.data === undefined)) {
+    return <PendingScreen queries={queries} title={title} />;
+  }
+  if (visitsQuery.data.length === 0) {
+    return (
+      <Screen title={title} subtitle={horseQuery.data.name}>
+        <EmptyState
+          icon={FileText}
+          title={t('reportBuilder.noVisitsTitle')}
+          message={t('reportBuilder.noVisitsMessage')}
+        >
+          <Button
+            label={t('reportBuilder.newVisit')}
+            onPress={() => navigation.replace('VisitForm', { horseId })}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <ReportForm
+      horse={horseQuery.data}
+      visits={visitsQuery.data}
+      comparisons={comparisonsQuery.data}
+      lastPaper={paperQuery.data}
+      onSaved={reportId => navigation.navigate('ReportPreview', { reportId })}
+      onEditLetterhead={() => navigation.navigate('Settings')}
+    />
+  );
 }
