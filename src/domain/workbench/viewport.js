@@ -1,0 +1,122 @@
+// A transform maps image px to screen pt: `screen = image * scale + offset`.
+// A layout is `{canvasSize: {width, height}, imageSize: {width, height}}`.
+
+/** Screen pt per image px at the greatest zoom. */
+const MAX_SCALE = 4;
+/** How far a zoomed photo's edge can be pulled inwards, clear of the floating buttons. */
+const OVERSCROLL_PT = 64;
+
+function clamp(value, min, max) {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}
+
+export function getFitScale({ canvasSize, imageSize }) {
+  'worklet';
+  return Math.min(canvasSize.width / imageSize.width, canvasSize.height / imageSize.height);
+}
+
+export function toImagePoint(transform, screenPoint) {
+  'worklet';
+  return {
+    x: (screenPoint.x - transform.offsetX) / transform.scale,
+    y: (screenPoint.y - transform.offsetY) / transform.scale,
+  };
+}
+
+export function toScreenPoint(transform, imagePoint) {
+  'worklet';
+  return {
+    x: imagePoint.x * transform.scale + transform.offsetX,
+    y: imagePoint.y * transform.scale + transform.offsetY,
+  };
+}
+
+export function clampToImage(point, imageSize) {
+  'worklet';
+  return { x: clamp(point.x, 0, imageSize.width), y: clamp(point.y, 0, imageSize.height) };
+}
+
+export function getCenter(size) {
+  'worklet';
+  return { x: size.width / 2, y: size.height / 2 };
+}
+
+function clampOffset(offset, canvasLength, scaledLength, fittedLength) {
+  'worklet';
+  const centeredOffset = (canvasLength - scaledLength) / 2;
+  const overflow = (scaledLength - fittedLength) / 2;
+  const range = overflow + Math.min(overflow, OVERSCROLL_PT);
+  return clamp(offset, centeredOffset - range, centeredOffset + range);
+}
+
+/** Returns the allowed transform nearest to showing `imagePoint` at `screenPoint` at `scale`. */
+export function anchorTransform(layout, imagePoint, screenPoint, scale) {
+  'worklet';
+  const { canvasSize, imageSize } = layout;
+  const fitScale = getFitScale(layout);
+  const allowedScale = clamp(scale, fitScale, Math.max(MAX_SCALE, 2 * fitScale));
+  return {
+    scale: allowedScale,
+    offsetX: clampOffset(
+      screenPoint.x - imagePoint.x * allowedScale,
+      canvasSize.width,
+      imageSize.width * allowedScale,
+      imageSize.width * fitScale,
+    ),
+    offsetY: clampOffset(
+      screenPoint.y - imagePoint.y * allowedScale,
+      canvasSize.height,
+      imageSize.height * allowedScale,
+      imageSize.height * fitScale,
+    ),
+  };
+}
+
+export function getFitTransform(layout) {
+  'worklet';
+  const { canvasSize, imageSize } = layout;
+  return anchorTransform(layout, getCenter(imageSize), getCenter(canvasSize), getFitScale(layout));
+}
+
+function getMidpoint(touches) {
+  'worklet';
+  const last = touches[touches.length - 1];
+  return { x: (touches[0].x + last.x) / 2, y: (touches[0].y + last.y) / 2 };
+}
+
+function getSpread(touches) {
+  'worklet';
+  const last = touches[touches.length - 1];
+  return Math.max(1, Math.hypot(last.x - touches[0].x, last.y - touches[0].y));
+}
+
+/** Keeps the photo under one touch (a pan) or two (a pinch) that began at `startTouches`. */
+export function followTouches(layout, startTransform, startTouches, touches) {
+  'worklet';
+  return anchorTransform(
+    layout,
+    toImagePoint(startTransform, getMidpoint(startTouches)),
+    getMidpoint(touches),
+    (startTransform.scale * getSpread(touches)) / getSpread(startTouches),
+  );
+}
+
+/** Multiplies the scale by `factor` and centres `focusPoint` (image px), if it is not null. */
+export function zoomTransform(layout, transform, factor, focusPoint) {
+  'worklet';
+  const center = getCenter(layout.canvasSize);
+  const imagePoint = focusPoint ?? toImagePoint(transform, center);
+  return anchorTransform(layout, imagePoint, center, transform.scale * factor);
+}
+
+/** A fitted photo stays fitted in the new `canvasSize`; a zoomed one keeps its scale and centre. */
+export function resizeTransform(layout, transform, canvasSize) {
+  'worklet';
+  const resizedLayout = { ...layout, canvasSize };
+  if (transform.scale <= getFitScale(layout)) {
+    return getFitTransform(resizedLayout);
+  }
+  const imagePoint = toImagePoint(transform, getCenter(layout.canvasSize));
+  return anchorTransform(resizedLayout, imagePoint, getCenter(canvasSize), transform.scale);
+}
