@@ -23,6 +23,7 @@ export function createNodeServices() {
     documentPicker: createDocumentPicker(fileSystem),
     pdf: createPdf(fileSystem),
     sharing: createSharing(fileSystem),
+    camera: { checkPermission: async () => 'unavailable' },
     datePicker: { DatePicker: () => null },
     haptics: { triggerSelection() {}, triggerSuccess() {} },
     deviceLocale: { getCountry: () => 'GB', getLanguageTag: () => 'en-GB' },

@@ -1,8 +1,10 @@
+import { createCamera } from './camera';
 import { createDatabase } from './database';
 import { createDatePicker } from './datePicker';
 import { createDeviceLocale } from './deviceLocale';
 import { createDocumentPicker } from './documentPicker';
 import { createFileSystem } from './fileSystem';
+import { createGravitySensor } from './gravitySensor';
 import { createImageResizer } from './imageResizer';
 import { createPdf } from './pdf';
 import { createPhotoLibrary } from './photoLibrary';
@@ -25,6 +27,8 @@ export async function createPreviewServices(searchParams) {
     documentPicker: createDocumentPicker(fileSystem, searchParams),
     pdf: createPdf(fileSystem, searchParams),
     sharing: createSharing(fileSystem, searchParams),
+    camera: createCamera(fileSystem, searchParams),
+    gravitySensor: createGravitySensor(searchParams),
     datePicker: createDatePicker(),
     haptics: { triggerSelection() {}, triggerSuccess() {} },
     deviceLocale: createDeviceLocale(searchParams),
