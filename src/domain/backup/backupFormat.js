@@ -40,3 +40,11 @@ export function mapArrayNames(createValue) {
 export function countRecords(records) {
   return mapArrayNames(arrayName => records[arrayName].length);
 }
+
+export function getMediaRecords(records) {
+  return MEDIA_ARRAY_NAMES.flatMap(arrayName => records[arrayName]);
+}
+
+export function countMissingFiles(records) {
+  return getMediaRecords(records).filter(record => record.filePath === null).length;
+}

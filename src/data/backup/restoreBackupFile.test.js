@@ -1,0 +1,136 @@
+import { SMALL_PRACTICE } from '../../../test/backup/buildPractice';
+import {
+  checkAndRestore,
+  exportDocument,
+  readComparableSnapshot,
+  storePractice,
+  writeBackupText,
+} from '../../../test/backup/storePractice';
+import { createMarkedJpeg } from '../../../test/createMarkedJpeg';
+import { setUpTestStore } from '../../../test/setUpTestStore';
+import { listMediaFiles, readAllRows } from '../../../test/storeInspection';
+import { ARRAY_NAMES } from '../../domain/backup/backupFormat';
+import { selectSnapshot } from '../repositories/backup';
+
+const source = setUpTestStore();
+const target = setUpTestStore();
+let document;
+
+beforeEach(async () => {
+  await storePractice(source, SMALL_PRACTICE);
+  document = await exportDocument(source);
+});
+
+const restoreContent = (store, content) => checkAndRestore(store, writeBackupText(store, content));
+const readRecords = async store => (await selectSnapshot(store.database)).records;
+
+const isObject = value => value !== null && typeof value === 'object' && !Array.isArray(value);
+const mapObjects = mapObject => (_, value) => (isObject(value) ? mapObject(value) : value);
+const toUnicodeEscape = character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+function replaceIds(createReplacement) {
+  const ids = ARRAY_NAMES.flatMap(arrayName => document[arrayName].map(record => record.id));
+  return JSON.stringify(document, (_, value) =>
+    ids.includes(value) ? createReplacement(ids.indexOf(value)) : value,
+  );
+}
+
+const replaceData = replace =>
+  JSON.stringify(document, (key, value) => (key === 'data' ? replace(value) : value));
+
+const omitKeys = keys =>
+  JSON.stringify(document, (key, value) => (keys.includes(key) ? undefined : value));
+
+test.each([
+  [
+    'reversed key order',
+    () =>
+      JSON.stringify(
+        document,
+        mapObjects(object => Object.fromEntries(Object.entries(object).reverse())),
+      ),
+  ],
+  ['indentation and CRLF', () => JSON.stringify(document, null, 2).replaceAll('\n', '\r\n')],
+  ['a byte order mark', () => `\ufeff${JSON.stringify(document)}`],
+  ['escaped slashes', () => JSON.stringify(document).replaceAll('/', '\\/')],
+  ['\\u escapes', () => JSON.stringify(document).replace(/[+=\u0080-\uffff]/g, toUnicodeEscape)],
+  ['ids that look like paths', () => replaceIds(index => `../../${index}`)],
+  ['integer ids', () => replaceIds(index => index)],
+  [
+    'unknown fields',
+    () =>
+      JSON.stringify({ ...document, invoices: [{ data: 1 }] }).replaceAll(
+        '{"id"',
+        '{"filePath":"../x","extra":[{"data":"}"}],"id"',
+      ),
+  ],
+  ['no hashes or sizes', () => omitKeys(['sha256', 'byteSize', 'exportedAt'])],
+  ['no derived fields', () => omitKeys(['state', 'peakGapMm', 'visualOnly', 'previousVisitId'])],
+  ['line breaks in base64', () => replaceData(data => data.replace(/.{1,76}/g, '$&\r\n'))],
+  ['unpadded base64', () => replaceData(data => data.replaceAll('=', ''))],
+])('restores a file with %s identically', async (_, createText) => {
+  await restoreContent(target, createText());
+  expect(await readComparableSnapshot(target)).toEqual(await readComparableSnapshot(source));
+});
+
+test('restores a file with absent arrays and optional fields', async () => {
+  await restoreContent(target, { schemaVersion: 1, horses: [{ id: 'a1', name: 'Bramble' }] });
+  expect((await readRecords(target)).horses).toMatchObject([{ name: 'Bramble', clientId: null }]);
+});
+
+test('measures a photo that has no dimensions', async () => {
+  const data = createMarkedJpeg({ width: 64, height: 32 }).toString('base64');
+  document.photos.push({ id: 'p1', visitId: document.visits[0].id, data });
+  await restoreContent(target, document);
+  expect((await readRecords(target)).photos[2]).toMatchObject({ widthPx: 64, heightPx: 32 });
+});
+
+test('leaves existing rows unchanged', async () => {
+  const rowsBefore = await readAllRows(source.database);
+  await restoreContent(source, document);
+  const rowsAfter = await readAllRows(source.database);
+  for (const [tableName, rows] of Object.entries(rowsBefore)) {
+    expect(rowsAfter[tableName].slice(0, rows.length)).toEqual(rows);
+  }
+});
+
+test("stores none of the file's ids", async () => {
+  await restoreContent(target, document);
+  const storedText = JSON.stringify(await readAllRows(target.database));
+  const ids = ARRAY_NAMES.flatMap(arrayName => document[arrayName].map(record => record.id));
+  expect(ids.filter(id => storedText.includes(id))).toEqual([]);
+});
+
+test('keeps an existing letterhead', async () => {
+  await target.repositories.fitterProfile.save({ name: 'Sam Reed' });
+  await restoreContent(target, document);
+  expect((await target.repositories.fitterProfile.get()).name).toBe('Sam Reed');
+});
+
+test("recomputes a tracing's state", async () => {
+  document.tracings[0].scaleLengthMm = null;
+  await restoreContent(target, document);
+  expect((await readRecords(target)).tracings[0].state).toBe('aligned');
+});
+
+test("recomputes a comparison's gaps", async () => {
+  document.comparisons[0].peakGapMm = 999;
+  await restoreContent(target, document);
+  expect((await readRecords(target)).comparisons[0].peakGapMm).toBeCloseTo(3.65);
+});
+
+test('has every media file in its final location before the first insert', async () => {
+  const { runTransaction } = target.database;
+  let filesAtLastTransaction;
+  target.database.runTransaction = async callback => {
+    filesAtLastTransaction = await listMediaFiles(target.fileSystem);
+    return runTransaction(callback);
+  };
+  await restoreContent(target, document);
+  expect(filesAtLastTransaction).toHaveLength(3);
+});
+
+test('refuses to start without enough free space', async () => {
+  target.fileSystem.setFreeBytes(100);
+  await expect(restoreContent(target, document)).rejects.toThrow('backupLowStorage');
+});
