@@ -1,0 +1,79 @@
+import { hasContourShape } from './contourShape';
+import { getDistance, getPose, isStraight, measureSpan } from './polyline';
+import { measureCrossSection } from './profile';
+import { clamp, getMedian, getQuantile } from './statistics';
+import { isCutEnd, trimHooks } from './trimHooks';
+
+/** A contour spans at least this fraction of the image's longer side; handwriting does not. */
+const MIN_SPAN_FRACTION = 0.5;
+const MIN_TARGET_SPAN_FRACTION = 0.1;
+const MIN_EVIDENCE_PER_POINT = 0.3;
+
+/** A curve that the user framed is preferred to a neighbouring one that the frame cuts. */
+const CUT_END_WEIGHT = 0.85;
+const ODD_SHAPE_WEIGHT = 0.5;
+
+/** Wood grain lies on a surface much darker than the paper, among parallel lines like itself. */
+const MAX_GRAIN_BRIGHTNESS = 0.6;
+const GRAIN_SEARCH_RADIUS_PX = 30;
+const GRAIN_SAMPLE_STRIDE = 5;
+
+/** Caps each point's score, so that a faint pencil line competes with ink by its length. */
+const sumEvidence = points => points.reduce((sum, { score }) => sum + clamp(score, -1, 1), 0);
+
+function isGrain(image, { points, lineWidth, contrast }, paperLevel) {
+  const options = { lineWidth, searchRadius: GRAIN_SEARCH_RADIUS_PX, rowCount: 3 };
+  const sections = points
+    .map((_, index) => index)
+    .filter(index => index % GRAIN_SAMPLE_STRIDE === 0)
+    .map(index => measureCrossSection(image, getPose(points, index, 2), options));
+  const surfaceLevel = getMedian(sections.map(({ level }) => level)) / (1 - contrast);
+  const lineCounts = sections.map(
+    ({ valleys }) => valleys.filter(valley => valley.contrast > 0.4 * contrast).length,
+  );
+  return surfaceLevel < MAX_GRAIN_BRIGHTNESS * paperLevel && getQuantile(lineCounts, 0.7) > 1;
+}
+
+function rateLine(image, { points }) {
+  const cutEndCount = [points[0], points[points.length - 1]].filter(end =>
+    isCutEnd(image, end),
+  ).length;
+  return sumEvidence(points) * CUT_END_WEIGHT ** cutEndCount;
+}
+
+/** Returns the lines, without their hooks, that are well inked and span at least `minSpan` px. */
+function listLongLines(image, lines, minSpan) {
+  const isLong = ({ points }) => measureSpan(points) >= minSpan;
+  return lines
+    .filter(isLong)
+    .map(line => trimHooks(image, line))
+    .filter(isLong)
+    .filter(({ points }) => sumEvidence(points) >= MIN_EVIDENCE_PER_POINT * points.length);
+}
+
+/** Returns the line of `lines` that is most likely the framed contour, or null. */
+export function selectContour(image, lines, { paperLevel }) {
+  const minSpan = MIN_SPAN_FRACTION * Math.max(image.width, image.height);
+  const contour = listLongLines(image, lines, minSpan)
+    .filter(line => !isStraight(line) && hasContourShape(line.points))
+    .sort((first, second) => rateLine(image, second) - rateLine(image, first))
+    .find(line => !isGrain(image, line, paperLevel));
+  return contour ?? null;
+}
+
+/**
+ * Returns the line of `lines` that a tap at `target` `{x, y, radius}` most likely means, or null.
+ * The tap vouches for the line, so it may be short or straight.
+ */
+export function selectTargetLine(image, lines, target) {
+  const minSpan = MIN_TARGET_SPAN_FRACTION * Math.max(image.width, image.height);
+  const [best] = listLongLines(image, lines, minSpan)
+    .map(line => {
+      const distance = Math.min(...line.points.map(point => getDistance(point, target)));
+      const proximity = Math.max(0, 1 - distance / target.radius);
+      const weight = isStraight(line) || !hasContourShape(line.points) ? ODD_SHAPE_WEIGHT : 1;
+      return { line, rating: weight * proximity * Math.sqrt(sumEvidence(line.points)) };
+    })
+    .sort((first, second) => second.rating - first.rating);
+  return best?.rating > 0 ? best.line : null;
+}
