@@ -62,7 +62,23 @@ export function createAxisHandles(origin, angleRad, imageSize) {
   return { axisPx1: getPointAt(inset - backward), axisPx2: getPointAt(forward - inset) };
 }
 
-/** Returns the line's clockwise tilt from the photo's horizontal, from -90 to 90 degrees. */
+/** Returns the line's clockwise tilt from the photo's horizontal, from -90 to 90, to 0.01 degrees. */
 export function getTiltDegrees(angleRad) {
-  return (Math.atan(Math.tan(angleRad)) * 180) / Math.PI;
+  return Number(((Math.atan(Math.tan(angleRad)) * 180) / Math.PI).toFixed(2));
+}
+
+/** Returns the axis and the midline through `origin` as segments that span the whole photo. */
+export function getGuideLines(origin, firstHandle, secondHandle, imageSize) {
+  'worklet';
+  if (origin === null || firstHandle === null || secondHandle === null) {
+    return [];
+  }
+  const angleRad = getAxisDirection(firstHandle, secondHandle, 0);
+  const reachPx = Math.hypot(imageSize.width, imageSize.height);
+  const createSegment = ({ x, y }, directionRad) =>
+    [-reachPx, reachPx].map(offset => ({
+      x: x + offset * Math.cos(directionRad),
+      y: y + offset * Math.sin(directionRad),
+    }));
+  return [createSegment(firstHandle, angleRad), createSegment(origin, angleRad + Math.PI / 2)];
 }

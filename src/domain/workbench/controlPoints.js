@@ -1,6 +1,7 @@
 // `scale` is screen pt per image px. A dense contour shows a marker only every MARKER_SPACING_PT;
 // zooming in reveals the points between markers, and moving a marker carries them along.
 import { getDistance, projectOntoPolyline } from './polyline';
+import { toScreenPoint } from './viewport';
 
 const MARKER_SPACING_PT = 22;
 /** Half of the 48 pt touch target. */
@@ -32,6 +33,18 @@ export function getMarkerIndices(points, scale) {
     indices.pop();
   }
   return lastIndex > 0 ? [...indices, lastIndex] : indices;
+}
+
+/** Returns the points at marker `indices` that are on the canvas and do not move with `span`. */
+export function getVisibleMarkers({ points, indices }, span, transform, canvasSize) {
+  'worklet';
+  const isMoving = index =>
+    span !== null && (index === span.index || (index > span.startIndex && index < span.endIndex));
+  const isOnCanvas = ({ x, y }) =>
+    Math.min(x, y, canvasSize.width - x, canvasSize.height - y) > -MARKER_SPACING_PT;
+  return indices
+    .filter(index => !isMoving(index) && isOnCanvas(toScreenPoint(transform, points[index])))
+    .map(index => points[index]);
 }
 
 /** Returns the index of the point of `candidates` nearest to `target` within `radiusPx`, or -1. */

@@ -9,11 +9,15 @@ import { simplifyStroke } from './simplifyStroke';
 import { getHandlePosition, moveHandle } from './tracingDocument';
 import { clampToImage } from './viewport';
 
-export function createEditorState({ document, lengthInput, imageSize }) {
+export function getContourTool(document) {
+  return document.points.length === 0 ? 'draw' : 'edit';
+}
+
+export function createEditorState({ document, lengthInput, imageSize, tool }) {
   return {
     imageSize,
     history: createHistory(document),
-    tool: document.points.length === 0 ? 'draw' : 'edit',
+    tool: tool ?? getContourTool(document),
     selectedHandle: null,
     lengthInput,
     isPointLimitExceeded: false,

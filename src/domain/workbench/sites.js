@@ -6,16 +6,18 @@ const NAMED_LOCATIONS = LOCATIONS.map(location => ({ location, locationLabel: ''
   isNamedLocation,
 );
 
-/** Links a location to the visit's measurement there, preferring `preferredMeasurementId`. */
-export function createSite({ location, locationLabel }, measurements, preferredMeasurementId) {
-  const locationKey = getLocationKey({ location, locationLabel });
-  const matches = measurements.filter(measurement => getLocationKey(measurement) === locationKey);
-  const measurement = matches.find(({ id }) => id === preferredMeasurementId) ?? matches[0];
-  return {
-    location,
-    locationLabel: isNamedLocation({ location }) ? '' : locationLabel,
-    measurementId: measurement?.id ?? null,
-  };
+/** Returns the named locations, then an `other` location for each distinct one of `labels`. */
+export function listLocationChoices(labels) {
+  const others = labels
+    .filter(Boolean)
+    .map(locationLabel => ({ location: 'other', locationLabel }));
+  const keys = others.map(getLocationKey);
+  return [...NAMED_LOCATIONS, ...others.filter((_, index) => keys.indexOf(keys[index]) === index)];
+}
+
+/** Returns the site of a Measurement, or of a bare `{location, locationLabel}`. */
+export function toSite({ id = null, location, locationLabel = '' }) {
+  return { location, locationLabel, measurementId: id };
 }
 
 /** Proposes the site of a new tracing: the photo's own if untraced, else the visit's next one. */
@@ -28,7 +30,7 @@ export function proposeSite(photo, { measurements, tracings }) {
     (isPhotoTraced ? undefined : photoMeasurements[0]) ??
     candidates.find(candidate => !tracedKeys.has(getLocationKey(candidate))) ??
     candidates[0];
-  return createSite(proposal, measurements, proposal.id);
+  return toSite(proposal);
 }
 
 /** Returns the tracing at `site` from the latest visit before `visitId`, or null. */

@@ -1,4 +1,4 @@
-import { createSite, findPreviousTracing, proposeSite } from './sites';
+import { findPreviousTracing, listLocationChoices, proposeSite } from './sites';
 
 const measurements = [
   { id: 'withersRow', location: 'withers', locationLabel: '' },
@@ -6,14 +6,9 @@ const measurements = [
 ];
 const photo = { id: 'photo', measurementId: null };
 
-test('a site links to the measurement with the same label in any case', () => {
-  const site = createSite({ location: 'other', locationLabel: 'topline' }, measurements, null);
-  expect(site.measurementId).toBe('toplineRow');
-});
-
-test('a location without a measurement has no link', () => {
-  const site = createSite({ location: 'last_rib', locationLabel: '' }, measurements, 'withersRow');
-  expect(site.measurementId).toBeNull();
+test('labels that differ only in case are offered once, after the named locations', () => {
+  const labels = listLocationChoices(['', 'topline', 'Topline']).map(site => site.locationLabel);
+  expect(labels).toEqual(['', '', '', '', 'topline']);
 });
 
 test('the first tracing of a photo takes the location of the photo’s measurement', () => {

@@ -1,0 +1,148 @@
+// Drives an open Workbench with whole-pixel pointer input. A `sheet` has a photo's `widthPx` and
+// `heightPx` and the geometry fields of a Tracing, in image px.
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { expect } from '@playwright/test';
+import { followTouches, getFitTransform, toScreenPoint } from '../../src/domain/workbench/viewport';
+import { getControl, getField, getVisibleText, pressButton } from './app';
+
+const SHEETS_DIRECTORY = path.resolve(__dirname, '../../test/fixtures/sheets');
+const PINCH_START_SPREAD_PT = 20;
+const DRAWING_ZOOM = 3;
+const PLACING_ZOOM = 8;
+const STROKE_COUNT = 4;
+const SAMPLES_PER_STROKE = 16;
+
+/** `{peakGapMm, meanGapMm, sheets}` of the two 12 MP fixture photos, the earlier visit first. */
+export const EXPECTED = JSON.parse(readFileSync(path.join(SHEETS_DIRECTORY, 'expected.json')));
+
+export const getSheetPath = sheet => path.join(SHEETS_DIRECTORY, sheet.file);
+
+export const getCanvas = page => getControl(page, 'img', /^Tracing photo/);
+
+export const selectStep = (page, name) => getControl(page, 'tab', name).click();
+
+export async function waitForPhoto(page) {
+  await expect(getCanvas(page)).toBeVisible();
+  await expect(page.getByLabel('Loading').filter({ visible: true })).toHaveCount(0);
+}
+
+/** Returns the position of the selected handle in whole image px, from the canvas's description. */
+export async function readSelectedPoint(page) {
+  const description = await getCanvas(page).getAttribute('aria-label');
+  const match = description.match(/handle at (\d+), (\d+)/);
+  return match && { x: Number(match[1]), y: Number(match[2]) };
+}
+
+const roundPoint = ({ x, y }) => ({ x: Math.round(x), y: Math.round(y) });
+
+const spreadTouches = (center, spreadPt) =>
+  [-0.5, 0.5].map((side, id) => ({
+    id,
+    ...roundPoint({ ...center, x: center.x + side * spreadPt }),
+  }));
+
+async function pinch(page, startTouches, endTouches) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: startTouches });
+  await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: endTouches });
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}
+
+/**
+ * Pinches out to the whole photo, then `zoom` times in on `focusPoint`. Returns a function that maps
+ * image px to whole page pixels for as long as the view stays.
+ */
+export async function zoomTo(page, { widthPx, heightPx }, focusPoint = null, zoom = 1) {
+  const box = await getCanvas(page).boundingBox();
+  const layout = { canvasSize: box, imageSize: { width: widthPx, height: heightPx } };
+  const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const toCanvas = ({ x, y }) => ({ x: x - box.x, y: y - box.y });
+  let transform = getFitTransform(layout);
+  const toPagePoint = imagePoint => {
+    const { x, y } = toScreenPoint(transform, imagePoint);
+    return roundPoint({ x: x + box.x, y: y + box.y });
+  };
+
+  await pinch(page, spreadTouches(center, 200), spreadTouches(center, 4));
+  if (focusPoint) {
+    const startTouches = spreadTouches(toPagePoint(focusPoint), PINCH_START_SPREAD_PT);
+    const endTouches = spreadTouches(center, PINCH_START_SPREAD_PT * zoom);
+    await pinch(page, startTouches, endTouches);
+    transform = followTouches(
+      layout,
+      transform,
+      startTouches.map(toCanvas),
+      endTouches.map(toCanvas),
+    );
+  }
+  return toPagePoint;
+}
+
+/** Drags through `pagePoints`. A single point is a tap. */
+export async function dragThrough(page, [firstPoint, ...otherPoints]) {
+  await page.mouse.move(firstPoint.x, firstPoint.y);
+  await page.mouse.down();
+  for (const { x, y } of otherPoints) {
+    await page.mouse.move(x, y);
+  }
+  await page.mouse.up();
+}
+
+/** Zooms in on `point` and taps it, which places the next handle or brings the nearest one there. */
+export async function placeHandle(page, sheet, point) {
+  const toPagePoint = await zoomTo(page, sheet, point, PLACING_ZOOM);
+  await dragThrough(page, [toPagePoint(point)]);
+}
+
+/** Draws `sheet.points` as several slightly overlapping strokes, zooming in on each. */
+export async function drawContour(page, sheet) {
+  const lastIndex = sheet.points.length - 1;
+  for (let strokeIndex = 0; strokeIndex < STROKE_COUNT; strokeIndex++) {
+    const stroke = Array.from({ length: SAMPLES_PER_STROKE + 2 }, (_, sampleIndex) => {
+      const fraction = (strokeIndex + sampleIndex / SAMPLES_PER_STROKE) / STROKE_COUNT;
+      return sheet.points[Math.min(lastIndex, Math.round(fraction * lastIndex))];
+    });
+    const toPagePoint = await zoomTo(page, sheet, stroke[SAMPLES_PER_STROKE / 2], DRAWING_ZOOM);
+    await dragThrough(page, stroke.map(toPagePoint));
+  }
+}
+
+export async function calibrate(page, sheet) {
+  await selectStep(page, 'Scale');
+  await placeHandle(page, sheet, sheet.scalePx1);
+  await placeHandle(page, sheet, sheet.scalePx2);
+  await getControl(page, 'tab', 'mm').click();
+  await getField(page, 'Reference length').fill(String(sheet.scaleLengthMm));
+  await pressButton(page, 'Set scale');
+  await expect(getVisibleText(page, /^Calibrated$/)).toBeVisible();
+}
+
+/** Places the origin and both axis handles, without confirming them. */
+export async function placeAlignment(page, sheet) {
+  const { alignOrigin, alignAngleRad, widthPx } = sheet;
+  await selectStep(page, 'Align');
+  await placeHandle(page, sheet, alignOrigin);
+  for (const offsetPx of [-0.32 * widthPx, 0.32 * widthPx]) {
+    await placeHandle(page, sheet, {
+      x: alignOrigin.x + offsetPx * Math.cos(alignAngleRad),
+      y: alignOrigin.y + offsetPx * Math.sin(alignAngleRad),
+    });
+  }
+}
+
+export async function align(page, sheet) {
+  await placeAlignment(page, sheet);
+  await pressButton(page, 'Confirm');
+  await pressButton(page, 'Yes, confirm');
+  await expect(getVisibleText(page, /^Aligned$/)).toBeVisible();
+}
+
+/** Draws, calibrates and aligns `sheet`, and leaves it unsaved. */
+export async function traceSheet(page, sheet) {
+  await waitForPhoto(page);
+  await drawContour(page, sheet);
+  await calibrate(page, sheet);
+  await align(page, sheet);
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfirmation } from '../../components/ConfirmProvider';
+import { useToast } from '../../components/ToastProvider';
+import { useHorseTracings, useSaveTracing } from '../../data/hooks/tracings';
+import { useHorseTimeline } from '../../data/hooks/visits';
+import { listUnconfirmedWork } from '../../domain/workbench/progress';
+import { findPreviousTracing } from '../../domain/workbench/sites';
+import { toTracingFields } from '../../domain/workbench/tracingDocument';
+import { useServices } from '../../services';
+
+/** Saves the tracing, then returns to the visit or opens the comparison with `previousTracing`. */
+export function useTracingSave(session, { history, lengthInput }, draft) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const requestConfirmation = useConfirmation();
+  const { showSuccess, showError } = useToast();
+  const { photo, tracingId } = session;
+  const { horseId } = photo;
+  const document = history.present;
+  const saveTracing = useSaveTracing();
+  const isSavingRef = useRef(false);
+  const previousTracing = findPreviousTracing(
+    useHorseTracings(horseId).data ?? [],
+    useHorseTimeline(horseId).data ?? [],
+    photo.visitId,
+    document,
+  );
+
+  async function confirmUnconfirmedWork() {
+    const workNames = listUnconfirmedWork(document, lengthInput);
+    return (
+      workNames.length === 0 ||
+      requestConfirmation({
+        title: t('workbench.save.unconfirmedTitle'),
+        message: workNames.map(name => t(`workbench.save.unconfirmed.${name}`)).join(' '),
+        confirmLabel: t('workbench.save.anyway'),
+        cancelLabel: t('common.keepEditing'),
+      })
+    );
+  }
+
+  async function saveAndLeave(leaveScreen) {
+    if (!(await confirmUnconfirmedWork()) || isSavingRef.current) {
+      return;
+    }
+    isSavingRef.current = true;
+    try {
+      await draft.flushDraft();
+      await saveTracing.mutateAsync({
+        ...toTracingFields(document),
+        id: tracingId,
+        photoId: photo.id,
+      });
+    } catch (error) {
+      isSavingRef.current = false;
+      showError(error);
+      return;
+    }
+    haptics.triggerSuccess();
+    showSuccess(t('workbench.save.done'));
+    draft.allowLeaving();
+    leaveScreen();
+  }
+
+  return {
+    previousTracing,
+    isSaving: saveTracing.isPending,
+    save: () => saveAndLeave(() => navigation.popTo('Visit', { visitId: photo.visitId })),
+    saveAndCompare: () =>
+      saveAndLeave(() =>
+        navigation.replace('Compare', { horseId, tracingIds: [previousTracing.id, tracingId] }),
+      ),
+  };
+}
