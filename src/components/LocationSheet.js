@@ -1,16 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { CardList } from '../../components/Card';
-import { ChoiceRow } from '../../components/ChoiceRow';
-import { Sheet } from '../../components/Sheet';
-import { FormTextField } from '../../components/TextField';
-import { useLocationLabels } from '../../data/hooks/visits';
-import { getLocationKey } from '../../domain/geometry';
-import { locationFormSchema } from '../../domain/validation/formSchemas';
-import { listLocationChoices } from '../../domain/workbench/sites';
-import { formatLocation } from '../../i18n/format';
+import { useLocationLabels } from '../data/hooks/visits';
+import { getLocationKey } from '../domain/geometry';
+import { locationFormSchema } from '../domain/validation/formSchemas';
+import { listLocationChoices } from '../domain/workbench/sites';
+import { formatLocation } from '../i18n/format';
+import { Button } from './Button';
+import { CardList } from './Card';
+import { ChoiceRow } from './ChoiceRow';
+import { Sheet } from './Sheet';
+import { FormTextField } from './TextField';
 
 /** One tap picks a named location or an earlier label. A new label is typed below them. */
 export function LocationSheet({ horseId, site, onChange, onClose }) {
