@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { USDZ_CAPABILITIES } from '../services/usdzCapabilities';
 import { createDatabase } from './database';
 import { createFileSystem } from './fileSystem';
 import { createImageResizer } from './imageResizer';
@@ -24,6 +25,7 @@ export function createNodeServices() {
     pdf: createPdf(fileSystem),
     sharing: createSharing(fileSystem),
     camera: { checkPermission: async () => 'unavailable' },
+    usdzViewer: { getCapabilities: async () => USDZ_CAPABILITIES.none },
     datePicker: { DatePicker: () => null },
     haptics: { triggerSelection() {}, triggerSuccess() {} },
     deviceLocale: { getCountry: () => 'GB', getLanguageTag: () => 'en-GB' },

@@ -9,6 +9,7 @@ import { createImageResizer } from './imageResizer';
 import { createPdf } from './pdf';
 import { createPhotoLibrary } from './photoLibrary';
 import { createSharing } from './sharing';
+import { createUsdzViewer } from './usdzViewer';
 
 /**
  * Creates the preview's stand-ins in the states that `searchParams` selects. Browser flows reach
@@ -29,6 +30,7 @@ export async function createPreviewServices(searchParams) {
     sharing: createSharing(fileSystem, searchParams),
     camera: createCamera(fileSystem, searchParams),
     gravitySensor: createGravitySensor(searchParams),
+    usdzViewer: createUsdzViewer(fileSystem, searchParams),
     datePicker: createDatePicker(),
     haptics: { triggerSelection() {}, triggerSuccess() {} },
     deviceLocale: createDeviceLocale(searchParams),

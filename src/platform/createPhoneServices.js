@@ -10,6 +10,7 @@ import { createImageResizer } from './imageResizer';
 import { createPdf } from './pdf';
 import { createPhotoLibrary } from './photoLibrary';
 import { createSharing } from './sharing';
+import { createUsdzViewer } from './usdzViewer';
 
 /**
  * Metro evaluates an import at its first use, and the adapters use their libraries only inside
@@ -27,6 +28,7 @@ export function createPhoneServices() {
     sharing: createSharing(),
     camera: createCamera(),
     gravitySensor: createGravitySensor(),
+    usdzViewer: createUsdzViewer(),
     datePicker: createDatePicker(),
     haptics: createHaptics(),
     deviceLocale: createDeviceLocale(),
