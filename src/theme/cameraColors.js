@@ -2,6 +2,6 @@
 export const cameraColors = {
   frame: '#000000',
   guideLine: '#FFFFFFCC',
-  guideOutline: '#00000040',
+  guideOutline: '#00000073',
   guideBackground: '#0D0F12D9',
 };

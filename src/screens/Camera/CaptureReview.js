@@ -1,67 +1,51 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Spline from 'lucide-react-native/icons/spline';
+import { useImage } from '@shopify/react-native-skia';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image } from 'react-native';
-import { Button } from '../../components/Button';
-import { Row } from '../../components/Stack';
+import { View } from 'react-native';
+import { ErrorBanner } from '../../components/Banner';
+import { PhotoCanvas } from '../../components/PhotoCanvas/PhotoCanvas';
+import { usePhotoViewport } from '../../components/PhotoCanvas/usePhotoViewport';
+import { ZoomButtons } from '../../components/PhotoCanvas/ZoomButtons';
+import { LoadingState } from '../../components/QueryState';
+import { AppError } from '../../domain/AppError';
 import { createThemedStyles } from '../../theme';
 
+/** Covers the viewfinder with the capture at `uri`, which zooms so that its focus can be judged. */
 export function CaptureReview({ uri }) {
-  const { t } = useTranslation();
   const styles = useStyles();
+  const [error, setError] = useState(null);
+  const image = useImage(uri, cause => setError(new AppError('photoUndecodable', {}, cause)));
   return (
-    <Image
-      accessible
-      aria-label={t('camera.review.photo')}
-      source={{ uri }}
-      resizeMode="contain"
-      // Android then decodes at the size of the view instead of at 12 megapixels.
-      resizeMethod="resize"
-      style={styles.photo}
-    />
+    <View style={styles.review}>
+      {image ? <ZoomablePhoto image={image} /> : null}
+      {image || error ? null : <LoadingState />}
+      <ErrorBanner error={error} />
+    </View>
   );
 }
 
-export function ReviewActions({ capture: { pendingSave, savePhoto, retake } }) {
+function ZoomablePhoto({ image }) {
   const { t } = useTranslation();
   const styles = useStyles();
-
-  function getSaveProps(isTracedNow) {
-    const isBusy = pendingSave?.isTracedNow === isTracedNow;
-    return {
-      isBusy,
-      isDisabled: pendingSave !== null && !isBusy,
-      onPress: () => savePhoto({ isTracedNow }),
-    };
-  }
-
+  const viewport = usePhotoViewport({ widthPx: image.width(), heightPx: image.height() });
   return (
     <>
-      <Row style={styles.row}>
-        <Button
-          label={t('camera.review.retake')}
-          icon={RotateCcw}
-          variant="secondary"
-          isSmall
-          isDisabled={pendingSave !== null}
-          onPress={retake}
-          style={styles.button}
-        />
-        <Button
-          label={t('camera.review.use')}
-          variant="secondary"
-          isSmall
-          style={styles.button}
-          {...getSaveProps(false)}
-        />
-      </Row>
-      <Button label={t('camera.review.trace')} icon={Spline} {...getSaveProps(true)} />
+      <PhotoCanvas
+        image={image}
+        viewport={viewport}
+        accessibilityLabel={t('camera.review.photo')}
+      />
+      <ZoomButtons viewport={viewport} style={styles.zoomButtons} />
     </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  photo: { position: 'absolute', inset: 0, backgroundColor: colors.background },
-  row: { alignItems: 'stretch' },
-  button: { flex: 1, backgroundColor: colors.fill },
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  review: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    backgroundColor: colors.background,
+  },
+  zoomButtons: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 }));

@@ -3,7 +3,7 @@ import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Layers2 from 'lucide-react-native/icons/layers-2';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Slider } from '../../components/Slider';
 import { Row } from '../../components/Stack';
@@ -11,11 +11,14 @@ import { Text } from '../../components/Text';
 import { ToolButton } from '../../components/ToolButton';
 import { formatShortDate } from '../../i18n/format';
 import { sizes } from '../../theme';
+import { FramingTips } from './FramingTips';
 
 const MAX_GHOST_OPACITY_PERCENT = 60;
 
 export function GuideControls({ guides, ghost, isGhostAbsent, hasLevelSensor }) {
   const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const hasRoomForTips = Math.min(width, height) >= sizes.expandedBreakpoint;
   return (
     <>
       <Row style={styles.toggles}>
@@ -50,6 +53,7 @@ export function GuideControls({ guides, ghost, isGhostAbsent, hasLevelSensor }) 
           </Text>
         )}
       </View>
+      {hasRoomForTips ? <FramingTips /> : null}
     </>
   );
 }

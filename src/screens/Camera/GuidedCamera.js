@@ -1,12 +1,13 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
+import { Banner, ErrorBanner } from '../../components/Banner';
 import { ToolScreen } from '../../components/ToolScreen';
-import { CaptureReview, ReviewActions } from './CaptureReview';
+import { CaptureReview } from './CaptureReview';
 import { GhostOverlay } from './GhostOverlay';
 import { GridOverlay } from './GridOverlay';
 import { GuideControls } from './GuideControls';
 import { LevelGuide } from './LevelGuide';
+import { ReviewActions } from './ReviewActions';
 import { ShutterBar } from './ShutterBar';
 import { useCameraSession } from './useCameraSession';
 import { useCapture } from './useCapture';
@@ -18,13 +19,14 @@ import { Viewfinder } from './Viewfinder';
 /** The guides are views above the preview, so they cannot enter the captured file. */
 export function GuidedCamera({ target, header, device, savedGuides }) {
   const { t } = useTranslation();
-  const session = useCameraSession(device);
-  const capture = useCapture(session, target);
+  const previewRef = useRef(null);
+  const capture = useCapture(previewRef, target);
+  const isReviewing = Boolean(capture.photo);
+  const session = useCameraSession(previewRef, device, { isTorchAllowed: !isReviewing });
   const library = useLibraryImport(target);
   const guides = useGuides(savedGuides);
   const { ghost, isAbsent: isGhostAbsent } = useGhost(target);
   const [hasLevelSensor, setHasLevelSensor] = useState(false);
-  const isReviewing = Boolean(capture.photo);
 
   const renderGuides = frame => (
     <>
@@ -44,15 +46,17 @@ export function GuidedCamera({ target, header, device, savedGuides }) {
           session={session}
           renderGuides={renderGuides}
           review={isReviewing ? <CaptureReview uri={capture.photo.uri} /> : null}
-          error={capture.error ?? library.error}
         />
       }
       footer={
-        isReviewing ? (
-          <ReviewActions capture={capture} />
-        ) : (
-          <ShutterBar session={session} capture={capture} library={library} />
-        )
+        <>
+          <ErrorBanner error={capture.error ?? library.error} />
+          {isReviewing ? (
+            <ReviewActions capture={capture} />
+          ) : (
+            <ShutterBar session={session} capture={capture} library={library} />
+          )}
+        </>
       }
     >
       {isReviewing ? (

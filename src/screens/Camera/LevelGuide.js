@@ -10,7 +10,7 @@ import { useServices } from '../../services';
 import { createThemedStyles, useTheme } from '../../theme';
 import { cameraColors } from '../../theme/cameraColors';
 
-const DIAL_SIZE = 52;
+const DIAL_SIZE = 48;
 const TARGET_SIZE = 26;
 const BUBBLE_SIZE = 12;
 
@@ -38,11 +38,16 @@ export function LevelGuide({ isVisible, onSensorFound }) {
 
   const { status, pose, tiltDegrees } = reading;
   return (
-    <Row accessible style={styles.guide}>
+    <Row
+      accessible
+      role="status"
+      aria-live="polite"
+      aria-label={t(`camera.levelGuide.${status}`)}
+      style={styles.guide}
+    >
       <LevelDial reading={reading} />
       <View style={styles.labels}>
         <Text
-          aria-live="polite"
           variant="bodyStrong"
           color={status === 'level' ? 'accent' : 'warning'}
           maxFontSizeMultiplier={1.4}
@@ -79,7 +84,7 @@ const getCircleStyle = size => ({ width: size, height: size, borderRadius: size 
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   guide: {
-    alignSelf: 'flex-start',
+    alignSelf: 'flex-end',
     margin: spacing.sm,
     padding: spacing.xs,
     paddingRight: spacing.lg,

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { ErrorBanner } from '../../components/Banner';
 import { fitFrame } from '../../domain/camera/framing';
 import { useServices } from '../../services';
 import { createThemedStyles } from '../../theme';
@@ -12,7 +11,7 @@ import { SessionNotice } from './SessionNotice';
  * The camera's frame, as large as fits, under `renderGuides(frame)`. A `review` covers the preview,
  * which keeps running so that a retake is immediate.
  */
-export function Viewfinder({ session, renderGuides, review, error }) {
+export function Viewfinder({ session, renderGuides, review }) {
   const { CameraPreview } = useServices().camera;
   const styles = useStyles();
   const windowSize = useWindowDimensions();
@@ -30,9 +29,6 @@ export function Viewfinder({ session, renderGuides, review, error }) {
         <SessionNotice status={session.status} onRestart={session.restart} />
       )}
       {review}
-      <View style={styles.error}>
-        <ErrorBanner error={error} />
-      </View>
     </View>
   );
 }
@@ -53,11 +49,4 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
   },
   guides: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   hidden: { display: 'none' },
-  error: {
-    position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
-    bottom: spacing.sm,
-    pointerEvents: 'none',
-  },
 }));

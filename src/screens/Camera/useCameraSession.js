@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useIsForeground } from './useIsForeground';
 
 function getSessionStatus({ hasFailed, isInterrupted, isRunning }) {
@@ -16,8 +16,7 @@ function getSessionStatus({ hasFailed, isInterrupted, isRunning }) {
  * Runs `device` while the screen is in the foreground. `status` is 'starting', 'running',
  * 'interrupted' or 'failed'. The preview takes `previewProps`, and is unmounted while failed.
  */
-export function useCameraSession(device) {
-  const previewRef = useRef(null);
+export function useCameraSession(previewRef, device, { isTorchAllowed }) {
   const isFocused = useIsFocused();
   const isActive = useIsForeground() && isFocused;
   const [isRunning, setIsRunning] = useState(false);
@@ -29,9 +28,17 @@ export function useCameraSession(device) {
   // A session that stops turns the torch off, so it is set again each time the session runs.
   useEffect(() => {
     if (status === 'running' && device.hasTorch) {
-      previewRef.current.setTorchOn(isTorchOn).catch(() => setIsTorchOn(false));
+      previewRef.current.setTorchOn(isTorchOn && isTorchAllowed).catch(() => setIsTorchOn(false));
     }
-  }, [device, isTorchOn, status]);
+  }, [device, isTorchAllowed, isTorchOn, previewRef, status]);
+
+  // iOS does not report the end of an interruption to a session that was stopped meanwhile.
+  const handleRunningChange = useCallback(isNowRunning => {
+    setIsRunning(isNowRunning);
+    if (isNowRunning) {
+      setIsInterrupted(false);
+    }
+  }, []);
 
   function restart() {
     setIsRunning(false);
@@ -48,12 +55,11 @@ export function useCameraSession(device) {
     canFocus: status === 'running' && device.supportsFocusMetering,
     // A later tap or a capture cancels a focus operation, which is not an error to the fitter.
     focusAt: point => previewRef.current.focusAt(point).catch(() => {}),
-    capturePhoto: () => previewRef.current.capturePhoto(),
     previewProps: {
       ref: previewRef,
       device,
       isActive,
-      onRunningChange: setIsRunning,
+      onRunningChange: handleRunningChange,
       onInterruptionChange: setIsInterrupted,
       onError: () => setHasFailed(true),
     },

@@ -7,17 +7,17 @@ import { createId } from '../../domain/createId';
 import { useServices } from '../../services';
 
 /**
- * Takes a photo with `session` and holds it as `photo` (`{path, uri}` of a temporary file) until
+ * Takes a photo with the preview and holds it as `photo` (`{path, uri}` of a temporary file) until
  * `savePhoto({isTracedNow})` stores it for `target`, or `retake` or leaving the screen deletes it.
  */
-export function useCapture(session, target) {
+export function useCapture(previewRef, target) {
   const { fileSystem, haptics } = useServices();
   const navigation = useNavigation();
   const importPhoto = useImportPhoto();
 
   const capture = useMutation({
     mutationFn: async () => {
-      const { path } = await session.capturePhoto();
+      const { path } = await previewRef.current.capturePhoto();
       return { path, uri: await fileSystem.getUri(path) };
     },
     onSuccess: () => haptics.triggerSelection(),
