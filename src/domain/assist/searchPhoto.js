@@ -7,8 +7,8 @@ const waitForNextTask = () => new Promise(resolve => setTimeout(resolve, 0));
 function getCropSize({ left, top, right, bottom }) {
   const scale = Math.min(1, MAX_SIDE_PX / Math.max(right - left, bottom - top));
   return {
-    width: Math.max(1, Math.round(scale * (right - left))),
-    height: Math.max(1, Math.round(scale * (bottom - top))),
+    width: Math.round(scale * (right - left)),
+    height: Math.round(scale * (bottom - top)),
   };
 }
 
@@ -19,6 +19,9 @@ function getCropSize({ left, top, right, bottom }) {
  */
 export async function searchPhoto({ rectangle, target, readPixels, onStage, signal }) {
   const size = getCropSize(rectangle);
+  if (size.width === 0 || size.height === 0) {
+    return null;
+  }
   const scaleX = size.width / (rectangle.right - rectangle.left);
   const scaleY = size.height / (rectangle.bottom - rectangle.top);
   const cropTarget = target && {

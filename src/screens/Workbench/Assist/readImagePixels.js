@@ -5,19 +5,14 @@ import { AlphaType, ColorType, FilterMode, MipmapMode, Skia } from '@shopify/rea
  * a photo of `imageSize`, of which the Skia `image` may be a reduced copy.
  */
 export function readImagePixels(image, imageSize, { left, top, right, bottom }, { width, height }) {
-  const scaleX = image.width() / imageSize.width;
-  const scaleY = image.height() / imageSize.height;
   const surface = Skia.Surface.Make(width, height);
   try {
     const canvas = surface.getCanvas();
-    // Mipmaps average every source pixel, so a thin line survives the reduction unbroken.
-    canvas.drawImageRectOptions(
-      image,
-      Skia.XYWHRect(left * scaleX, top * scaleY, (right - left) * scaleX, (bottom - top) * scaleY),
-      Skia.XYWHRect(0, 0, width, height),
-      FilterMode.Linear,
-      MipmapMode.Linear,
-    );
+    canvas.scale(width / (right - left), height / (bottom - top));
+    canvas.translate(-left, -top);
+    canvas.scale(imageSize.width / image.width(), imageSize.height / image.height());
+    // Mipmaps keep a thin line unbroken when it is reduced. Skia ignores them in drawImageRect.
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
     return canvas.readPixels(0, 0, {
       width,
       height,
