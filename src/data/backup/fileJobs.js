@@ -16,12 +16,30 @@ export async function assertFreeSpace(fileSystem, requiredByteSize) {
   }
 }
 
-/** Yields the file as `{base64, byteSize}` chunks, and checks `signal` before each read. */
+/** Returns `promise`, marked as handled: a job that stops early never awaits it. */
+export function markHandled(promise) {
+  promise.catch(() => {});
+  return promise;
+}
+
+/**
+ * Yields the file as `{base64, endPosition}` chunks, and checks `signal` before each. It reads one
+ * chunk ahead, so that native I/O overlaps the consumer's JavaScript.
+ */
 export async function* readChunks(fileSystem, { path, byteSize }, signal) {
-  for (let position = 0; position < byteSize; position += CHUNK_BYTE_SIZE) {
+  async function readChunk(position) {
+    const endPosition = Math.min(position + CHUNK_BYTE_SIZE, byteSize);
+    const base64 = await fileSystem.readBase64(path, position, endPosition - position);
+    return { base64, endPosition };
+  }
+  const startRead = position => (position < byteSize ? markHandled(readChunk(position)) : null);
+
+  let pendingRead = startRead(0);
+  while (pendingRead) {
+    const chunk = await pendingRead;
     throwIfAborted(signal);
-    const length = Math.min(CHUNK_BYTE_SIZE, byteSize - position);
-    yield { base64: await fileSystem.readBase64(path, position, length), byteSize: length };
+    pendingRead = startRead(chunk.endPosition);
+    yield chunk;
   }
 }
 

@@ -1,6 +1,10 @@
-import { serializeBackup } from '../../domain/backup/serializeBackup';
+import {
+  formatMediaSuffix,
+  MEDIA_PREFIX,
+  serializeBackup,
+} from '../../domain/backup/serializeBackup';
 import { getAbsolutePath } from '../media/mediaPaths';
-import { CHUNK_BYTE_SIZE, readChunks, throwIfAborted } from './fileJobs';
+import { CHUNK_BYTE_SIZE, markHandled, readChunks, throwIfAborted } from './fileJobs';
 
 /** Streams `contents` (see `serializeBackup`) to a new file at `path`. */
 export async function writeBackupFile(fileSystem, path, contents, { signal, onProgress }) {
@@ -15,20 +19,22 @@ export async function writeBackupFile(fileSystem, path, contents, { signal, onPr
     onProgress(writtenLength);
   }
 
+  async function writeMedia({ filePath, byteSize }) {
+    const file = { path: getAbsolutePath(fileSystem, filePath), byteSize };
+    const pendingSha256 = markHandled(fileSystem.computeSha256(file.path));
+    pendingText += MEDIA_PREFIX;
+    for await (const { base64 } of readChunks(fileSystem, file, signal)) {
+      pendingText += base64;
+      await flushText();
+    }
+    pendingText += formatMediaSuffix(await pendingSha256);
+  }
+
   for (const segment of serializeBackup(contents)) {
     if (typeof segment === 'string') {
       pendingText += segment;
-    } else if (segment.type === 'sha256') {
-      pendingText += await fileSystem.computeSha256(getAbsolutePath(fileSystem, segment.filePath));
     } else {
-      const file = {
-        path: getAbsolutePath(fileSystem, segment.filePath),
-        byteSize: segment.byteSize,
-      };
-      for await (const { base64 } of readChunks(fileSystem, file, signal)) {
-        pendingText += base64;
-        await flushText();
-      }
+      await writeMedia(segment);
     }
     if (pendingText.length >= CHUNK_BYTE_SIZE) {
       await flushText();

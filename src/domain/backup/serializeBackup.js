@@ -1,8 +1,13 @@
 import { ARRAY_NAMES, mapArrayNames, MEDIA_ARRAY_NAMES, SCHEMA_VERSION } from './backupFormat';
 
 const RECORD_SEPARATOR = ',\n';
-const DATA_SUFFIX = '"}';
 const SHA256_HEX_LENGTH = 64;
+
+/** A media file's base64 stands between these. The hash is last, so it is computed meanwhile. */
+export const MEDIA_PREFIX = '"data":"';
+export const formatMediaSuffix = sha256 => `","sha256":"${sha256}"`;
+
+const MEDIA_OVERHEAD = MEDIA_PREFIX.length + formatMediaSuffix('').length + SHA256_HEX_LENGTH;
 
 /** Media comes last, so that a reader meets an invalid record before it has copied any file. */
 const WRITE_ORDER = [
@@ -27,17 +32,14 @@ function* serializeRecord(arrayName, record) {
     yield JSON.stringify({ ...fields, data: null });
     return;
   }
-  yield `${JSON.stringify(fields).slice(0, -1)},"sha256":"`;
-  yield { type: 'sha256', filePath };
-  yield '","data":"';
-  yield { type: 'base64', filePath, byteSize: record.byteSize };
-  yield DATA_SUFFIX;
+  yield `${JSON.stringify(fields).slice(0, -1)},`;
+  yield { filePath, byteSize: record.byteSize };
+  yield '}';
 }
 
 /**
- * Yields the segments of a backup file: strings, and for each media file the placeholders
- * `{type: 'sha256', filePath}` and `{type: 'base64', filePath, byteSize}`. A media record whose
- * `filePath` is null gets `data: null`.
+ * Yields the segments of a backup file: strings, and `{filePath, byteSize}` in place of each media
+ * file's `data` and `sha256`. A media record whose `filePath` is null gets `data: null`.
  */
 export function* serializeBackup({ exportedAt, set, fitterProfile, records }) {
   const header = {
@@ -66,8 +68,7 @@ function measureSegments(segments) {
     if (typeof segment === 'string') {
       byteSize += textEncoder.encode(segment).length;
     } else {
-      byteSize +=
-        segment.type === 'sha256' ? SHA256_HEX_LENGTH : Math.ceil(segment.byteSize / 3) * 4;
+      byteSize += MEDIA_OVERHEAD + Math.ceil(segment.byteSize / 3) * 4;
     }
   }
   return byteSize;
