@@ -6,10 +6,12 @@ import { LocationSheet } from '../../components/LocationSheet';
 import { useDisplayImage } from '../../components/PhotoCanvas/useDisplayImage';
 import { usePhotoViewport } from '../../components/PhotoCanvas/usePhotoViewport';
 import { ToolScreen } from '../../components/ToolScreen';
+import { useHardwareBack } from '../../components/useHardwareBack';
 import { findBacktracks } from '../../domain/workbench/backtracks';
 import { createEditorState, reduceEditor } from '../../domain/workbench/editorReducer';
 import { formatDate, formatLocation, joinDetails } from '../../i18n/format';
 import { useIsExpanded } from '../../theme';
+import { AssistSheet } from './Assist/AssistSheet';
 import { EditorCanvas } from './Canvas/EditorCanvas';
 import { EditorFooter } from './EditorFooter';
 import { EditorNotices } from './EditorNotices';
@@ -21,6 +23,11 @@ import { UprightPreview } from './UprightPreview';
 import { useDraftSync } from './useDraftSync';
 import { useScaleConfirmation } from './useScaleConfirmation';
 import { useTracingSave } from './useTracingSave';
+
+function HardwareBack({ onBack }) {
+  useHardwareBack(onBack);
+  return null;
+}
 
 export function TracingEditor({ session }) {
   const { t } = useTranslation();
@@ -47,6 +54,25 @@ export function TracingEditor({ session }) {
     dispatch({ type: 'updateDocument', update: current => ({ ...current, ...changes }) });
     closeSheet();
   };
+
+  if (openSheet === 'assist') {
+    const applyPath = (path, mode) => {
+      dispatch({ type: 'applyPath', path, mode });
+      closeSheet();
+    };
+    return (
+      <>
+        <HardwareBack onBack={closeSheet} />
+        <AssistSheet
+          image={image}
+          viewport={viewport}
+          points={document.points}
+          onApply={applyPath}
+          onClose={closeSheet}
+        />
+      </>
+    );
+  }
 
   const historyButtons = <HistoryButtons history={state.history} dispatch={dispatch} />;
   const locationButton = (
