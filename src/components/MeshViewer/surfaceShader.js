@@ -17,10 +17,10 @@ half4 main(float2 lighting) {
   float3 albedo = color * color;
   float exposure = smoothstep(0.0, 0.9, diffuse);
   float sheen = pow(specularCosine, 8.0) * 0.5 * gloss * exposure;
-  float highlight = pow(specularCosine, 40.0) * 0.16 * gloss * gloss * (0.15 + exposure);
+  float highlight = pow(specularCosine, 40.0) * 0.11 * gloss * gloss * (0.15 + exposure);
   float rim = pow(1.0 - specularCosine, 3.0) * (0.3 + smoothstep(0.0, 0.25, diffuse));
   float3 dielectric =
-      albedo * (diffuse * (0.55 + 0.55 * diffuse) + sheen) + sheen * 0.05 + highlight + rim * float3(0.022, 0.026, 0.034);
+      albedo * (diffuse * (0.55 + 0.55 * diffuse) + sheen) + sheen * 0.02 + highlight + rim * (0.12 * albedo + float3(0.009, 0.01, 0.012));
 
   float reflection = 0.55 + 0.45 * cos((1.0 - specularCosine) * 11.0);
   float3 metal = albedo * reflection * (0.25 + diffuse);

@@ -14,9 +14,9 @@ export const DIFFUSE_BIAS = 1;
 const DEPTH_BUCKET_COUNT = 2048;
 /** Half the sorted depth range in bounding radii; the margin leaves room for sort offsets. */
 const DEPTH_RANGE_RADII = 1.5;
-const AMBIENT_LIGHT = 0.12;
-/** Direction to the key light in camera space: above the viewer's left shoulder. */
-const KEY_LIGHT = [-0.42, 0.68, 0.6];
+const AMBIENT_LIGHT = 0.16;
+/** Direction to the key light in camera space: above the viewer's right shoulder. */
+const KEY_LIGHT = [0.28, 0.7, 0.66];
 
 function toModelDirection(view, direction) {
   'worklet';

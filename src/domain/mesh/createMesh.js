@@ -1,7 +1,7 @@
 import { addScaledVector, lerpVectors, scaleVector, subtractVectors } from './vector';
 
-/** The largest mesh that `buildFrame` processes within the frame budget. */
-export const MAX_TRIANGLE_COUNT = 10000;
+/** The largest mesh that `buildFrame` processes well within the frame budget. */
+export const MAX_TRIANGLE_COUNT = 13000;
 
 const PART_DEFAULTS = {
   id: null,
