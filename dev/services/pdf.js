@@ -14,13 +14,16 @@ const FONT_URLS = {
 const LazyPdfView = lazy(async () => ({ default: (await import('../pdf/PdfView')).PdfView }));
 
 /**
- * Prints through the dev server's Chromium. `?pdf=error` fails the conversion and `?print=error`
- * fails printing. A print job downloads the file.
+ * Prints through the dev server's Chromium. `?pdf=error` fails the conversion, `?pdf=pending` never
+ * finishes it and `?print=error` fails printing. A print job downloads the file.
  */
 export function createPdf(fileSystem, searchParams) {
   async function convertHtml(options) {
     if (searchParams.get('pdf') === 'error') {
       throw new Error('PDF conversion timed out');
+    }
+    if (searchParams.get('pdf') === 'pending') {
+      return new Promise(() => {});
     }
     const response = await fetch('/print-pdf', {
       method: 'POST',

@@ -4,19 +4,20 @@ import { textStyles } from './textStyles';
 
 const COLUMN_GAP = 10;
 const ROW_GAP = 12;
+// Lets a typical visit fit on one page.
+const MAX_FIGURE_HEIGHT = 165;
 
-const getColumnCount = figureCount => (figureCount <= 2 ? 2 : 3);
+export const getColumnCount = figureCount => (figureCount <= 2 ? 2 : 3);
 
-/** Returns the `{width, height}` of each figure in a grid of `figureCount`. */
-export function getFigureSize({ page }, figureCount, aspectRatio) {
-  const columnCount = getColumnCount(figureCount);
+/** Returns the `{width, height}` of each figure in a grid of `columnCount` columns. */
+export function getFigureSize({ page }, columnCount, aspectRatio) {
   const width = (page.contentWidth - (columnCount - 1) * COLUMN_GAP) / columnCount;
-  return { width, height: Math.round(width / aspectRatio) };
+  return { width, height: Math.min(Math.round(width / aspectRatio), MAX_FIGURE_HEIGHT) };
 }
 
 /** Lays out `figures` (`{svg, title, detail}`) of one size in a grid, each above its caption. */
 export function createFigureBlocks(context, figures, { width, height }) {
-  const columnCount = getColumnCount(figures.length);
+  const columnCount = Math.round(context.page.contentWidth / width);
   const getX = columnIndex => columnIndex * (width + COLUMN_GAP);
   const rows = Array.from({ length: Math.ceil(figures.length / columnCount) }, (_, rowIndex) =>
     figures.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),

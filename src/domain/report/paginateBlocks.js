@@ -3,8 +3,12 @@
  * - `height`, and `svg` drawn from its top left corner
  * - `spaceBefore`: the gap above it, dropped at the top of a page
  * - `keepWithNext`: no page break directly after it
+ * - `sectionHeight`: on a section's first block, the height that is best kept on one page
  * - `continuation`: blocks repeated above it when it starts a page, such as a table's header
  */
+
+// The greatest part of a page that is left empty to keep a section in one piece.
+const MAX_EMPTY_FRACTION = 0.65;
 
 function groupKeptBlocks(blocks) {
   const groups = [];
@@ -18,7 +22,7 @@ function groupKeptBlocks(blocks) {
   return groups;
 }
 
-function getTotalHeight(blocks) {
+export function getTotalHeight(blocks) {
   return blocks.reduce((total, block) => total + (block.spaceBefore ?? 0) + block.height, 0);
 }
 
@@ -37,8 +41,16 @@ export function paginateBlocks(blocks, pageHeight) {
     usedHeight = y + block.height;
   }
 
+  // The first page is always filled, so that it holds more than a title.
+  function isSectionDeferred({ sectionHeight, spaceBefore = 0 }) {
+    const freeHeight = pageHeight - usedHeight - spaceBefore;
+    const fitsOnlyNewPage = sectionHeight > freeHeight && sectionHeight <= pageHeight;
+    return fitsOnlyNewPage && pages.length > 1 && freeHeight <= pageHeight * MAX_EMPTY_FRACTION;
+  }
+
   function breakPageUnlessFitting(nextBlocks) {
-    if (usedHeight > 0 && usedHeight + getTotalHeight(nextBlocks) > pageHeight) {
+    const isOverflowing = usedHeight > 0 && usedHeight + getTotalHeight(nextBlocks) > pageHeight;
+    if (isOverflowing || isSectionDeferred(nextBlocks[0])) {
       pages.push([]);
       nextBlocks[0].continuation?.forEach(placeBlock);
     }

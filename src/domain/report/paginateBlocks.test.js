@@ -20,6 +20,19 @@ test('moves a kept block to the page of the next one', () => {
   expect(getLayout(blocks)).toEqual([['text@0'], ['heading@0', 'row@20']]);
 });
 
+test.each([
+  ['starts a new page when little room is left', 60, ['heading@0', 'body@10']],
+  ['is split when much room is left', 30, ['body@0']],
+])('a section that would fit on one page %s', (_, usedHeight, expected) => {
+  const blocks = [
+    { svg: 'cover', height: PAGE_HEIGHT },
+    { svg: 'text', height: usedHeight },
+    { svg: 'heading', height: 10, sectionHeight: 80 },
+    { svg: 'body', height: 70 },
+  ];
+  expect(getLayout(blocks)[2]).toEqual(expected);
+});
+
 test('repeats the continuation at the top of a further page', () => {
   const continuation = [{ svg: 'header', height: 10 }];
   const blocks = ['a', 'b'].map(svg => ({ svg, height: 60, continuation }));

@@ -1,5 +1,6 @@
 // Builds the blocks that `paginateBlocks` takes. `context` is the one made in `planReport`.
 import { printColors } from '../../theme/printColors';
+import { getTotalHeight } from './paginateBlocks';
 import { drawRect, drawText } from './svg';
 import { textStyles } from './textStyles';
 import { truncateText, wrapText } from './wrapText';
@@ -102,15 +103,17 @@ export function createSectionBlocks(context, { overline, title }, blocks) {
     ...createTextBlocks(context, overline.toUpperCase(), textStyles.overline, HEADING_INDENT),
     ...createTextBlocks(context, title, textStyles.heading, HEADING_INDENT),
   ];
-  const barHeight = headingBlocks.reduce((total, block) => total + block.height, -4);
+  const barHeight = getTotalHeight(headingBlocks) - 4;
   const bar = drawRect({ y: 2, width: 4, height: barHeight, radius: 2, fill: printColors.accent });
   const reminder = t('reportDocument.continued', {
     section: overline,
     title: truncateText(title, textStyles.strongCaption, page.contentWidth / 2, measureText),
   });
   const reminderBlock = { height: 18, svg: drawText(reminder, textStyles.strongCaption) };
+  const sectionHeight = getTotalHeight([...headingBlocks, ...blocks]);
+  const barBlock = { height: 0, svg: bar, spaceBefore: SECTION_SPACING, sectionHeight };
   return [
-    ...keepWithNext([{ height: 0, svg: bar, spaceBefore: SECTION_SPACING }, ...headingBlocks]),
+    ...keepWithNext([barBlock, ...headingBlocks]),
     ...addContinuation([reminderBlock], blocks),
   ];
 }

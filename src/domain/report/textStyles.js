@@ -17,7 +17,6 @@ const STYLES = {
   body: { font: REGULAR, size: 10, lineHeight: 15, color: text },
   cell: { font: REGULAR, size: 9.5, lineHeight: 13.5, color: text },
   strongCell: { font: SEMI_BOLD, size: 9.5, lineHeight: 13.5, color: text },
-  changeCell: { font: SEMI_BOLD, size: 9.5, lineHeight: 13.5, color: accent },
   notice: { font: SEMI_BOLD, size: 9, lineHeight: 13, color: warning },
   caption: { font: REGULAR, size: 8.5, lineHeight: 12, color: secondaryText },
   strongCaption: { font: SEMI_BOLD, size: 8.5, lineHeight: 12, color: text },

@@ -1,6 +1,6 @@
 import { getBounds } from '../geometry';
 
-const EDGE_CLEARANCE_MM = 3;
+const EDGE_CLEARANCE_MM = 2;
 const PROBE_STEP_MM = 2;
 // Exceeded only by a tracing with a wrong scale: a topline needs about 8 tiles.
 const MAX_TILE_COUNT = 24;

@@ -1,7 +1,7 @@
 import { printColors } from '../../../theme/printColors';
 import { layoutContours } from '../../geometry';
 import { drawContours, drawPeakRing, getComparisonStroke } from '../drawContours';
-import { createFigureBlocks, getFigureSize } from '../figureBlocks';
+import { createFigureBlocks, getColumnCount, getFigureSize } from '../figureBlocks';
 import { drawGroup, drawRect, drawStroke, drawText } from '../svg';
 import { addSpaceBefore } from '../textBlocks';
 import { textStyles } from '../textStyles';
@@ -72,7 +72,7 @@ function createOverlayBlocks(context, tracings, result) {
 
 function createSideBySideBlocks(context, tracings, result) {
   const { t } = context;
-  const size = getFigureSize(context, tracings.length, PANEL_ASPECT_RATIO);
+  const size = getFigureSize(context, getColumnCount(tracings.length), PANEL_ASPECT_RATIO);
   const layout = layoutContours(tracings, { ...size, padding: 14 }, result);
   const figures = getTracingNames(context, tracings).map((title, panelIndex) => {
     const strokes = tracings.map((_, index) =>

@@ -61,7 +61,7 @@ function createWidthBlocks(context, tracings) {
     return [];
   }
   const columns = [
-    { header: t('reportDocument.tracing'), weight: 2.3, style: textStyles.strongCell },
+    { header: t('reportDocument.tracing'), weight: 2.3 },
     ...widths.map(({ depthMm, side }) => ({
       header: t('reportDocument.widthColumn', { depthMm, side: t(`geometry.sides.${side}`) }),
       weight: 1,
@@ -75,7 +75,7 @@ function createWidthBlocks(context, tracings) {
       return [valueRow];
     }
     const changes = widths.map(({ changesMm }) => formatChangeMm(changesMm[index - 1]));
-    return [valueRow, { texts: [t('geometry.change'), ...changes], style: textStyles.changeCell }];
+    return [valueRow, { texts: [t('geometry.change'), ...changes], style: textStyles.strongCell }];
   });
   return addLabel(t('geometry.widthHeading'), createTableBlocks(context, columns, rows));
 }

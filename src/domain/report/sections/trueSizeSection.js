@@ -8,8 +8,8 @@ import { tileContour } from '../tileContour';
 import { truncateText, wrapText } from '../wrapText';
 import { drawTrueSizeTile } from './trueSizeTile';
 
-const HEADING_HEIGHT = 48;
-const CHECK_AREA_HEIGHT = 58;
+const HEADING_HEIGHT = 42;
+const CHECK_AREA_HEIGHT = 44;
 const CHECK_BAR_MM = 100;
 const CHECK_TICK_MM = 10;
 
@@ -32,14 +32,14 @@ function drawCheckBar({ t, page, measureText }) {
   );
   const label = t('reportDocument.trueSize.checkBar', { lengthMm: CHECK_BAR_MM });
   const instructions = t('reportDocument.trueSize.instructions', { lengthMm: CHECK_BAR_MM });
-  const { caption } = textStyles;
+  const style = textStyles.footer;
   const textX = barWidth + 20;
   return [
     drawRect({ y: 4, width: barWidth, height: 2.5, fill: printColors.text }),
     drawStroke(ticks.join(''), { color: printColors.text, width: 0.5 }),
     drawText(label, textStyles.strongCaption, { y: 17 }),
-    ...wrapText(instructions, caption, page.contentWidth - textX, measureText).map((line, index) =>
-      drawText(line, caption, { x: textX, y: index * caption.lineHeight }),
+    ...wrapText(instructions, style, page.contentWidth - textX, measureText).map((line, index) =>
+      drawText(line, style, { x: textX, y: index * style.lineHeight }),
     ),
   ].join('');
 }
@@ -67,7 +67,7 @@ function createTracingBlocks(context, tracing) {
     const svg = [
       drawHeading(context, tracing, sheet),
       drawGroup(0, HEADING_HEIGHT, drawTrueSizeTile(t, { tracing, points, tiles, tile, size })),
-      drawGroup(0, HEADING_HEIGHT + size.height + 16, drawCheckBar(context)),
+      drawGroup(0, HEADING_HEIGHT + size.height + 12, drawCheckBar(context)),
     ].join('');
     return { height: page.contentHeight, svg };
   });

@@ -9,7 +9,8 @@ const CONTOUR_STROKE = { color: printColors.text, width: 1.1 };
 const FRAME_STROKE = { color: printColors.guide, width: 0.5 };
 const MARK_STROKE = { color: printColors.accent, width: 0.7 };
 const MARK_RADIUS = 6;
-const MARK_FRACTIONS = [0.1, 0.9];
+// Positions along an edge, clear of the apex, which usually lies near the top of a join.
+const MARK_FRACTIONS = [0.5, 0.92];
 
 // `x` and `y` are the direction of the neighbouring tile.
 const EDGES = [

@@ -1,8 +1,7 @@
-import { printColors } from '../../../theme/printColors';
 import { formatMm, layoutContours } from '../../geometry';
 import { drawContours, SINGLE_CONTOUR_STROKE } from '../drawContours';
-import { createFigureBlocks, getFigureSize } from '../figureBlocks';
-import { drawElement, drawRect } from '../svg';
+import { createFigureBlocks, getColumnCount, getFigureSize } from '../figureBlocks';
+import { drawElement } from '../svg';
 import { createTableBlocks } from '../tableBlocks';
 import {
   addLabel,
@@ -14,6 +13,7 @@ import {
 import { textStyles } from '../textStyles';
 
 const SADDLE_FIELDS = ['saddleMake', 'saddleModel', 'saddleSize', 'treeWidth'];
+const CONTOUR_COLUMN_COUNT = 3;
 const CONTOUR_ASPECT_RATIO = 1.7;
 const PHOTO_ASPECT_RATIO = 4 / 3;
 
@@ -31,14 +31,13 @@ function createSaddleBlocks(context, visit) {
 
 function createMeasurementBlocks(context, measurements) {
   const { t, formatLocation } = context;
+  const hasNotes = measurements.some(measurement => measurement.notes);
   const columns = [
     { header: t('reportDocument.location'), weight: 3, style: textStyles.strongCell },
     { header: t('reportDocument.method'), weight: 2 },
     { header: t('reportDocument.valueMm'), weight: 1.6, align: 'right' },
+    { header: hasNotes ? t('reportDocument.notes') : '', weight: 4.8 },
   ];
-  if (measurements.some(measurement => measurement.notes)) {
-    columns.push({ header: t('reportDocument.notes'), weight: 4.8 });
-  }
   const rows = measurements.map(measurement => ({
     texts: [
       formatLocation(measurement),
@@ -52,7 +51,7 @@ function createMeasurementBlocks(context, measurements) {
 
 function createContourBlocks(context, tracings) {
   const { t, formatLocation } = context;
-  const size = getFigureSize(context, tracings.length, CONTOUR_ASPECT_RATIO);
+  const size = getFigureSize(context, CONTOUR_COLUMN_COUNT, CONTOUR_ASPECT_RATIO);
   const figures = tracings.map(tracing => {
     const layout = layoutContours([tracing], { ...size, padding: 14 });
     return {
@@ -66,7 +65,7 @@ function createContourBlocks(context, tracings) {
 
 function createPhotoBlocks(context, { photos, measurements, tracings, visitDate }) {
   const { t, formatDate, formatLocation, joinDetails } = context;
-  const size = getFigureSize(context, photos.length, PHOTO_ASPECT_RATIO);
+  const size = getFigureSize(context, getColumnCount(photos.length), PHOTO_ASPECT_RATIO);
   const figures = photos.map(photo => {
     const measurement = measurements.find(({ id }) => id === photo.measurementId);
     const subject = measurement ?? tracings.find(({ photoId }) => photoId === photo.id);
@@ -74,9 +73,7 @@ function createPhotoBlocks(context, { photos, measurements, tracings, visitDate 
     return {
       title: subject ? formatLocation(subject) : t('reportDocument.photo'),
       detail: joinDetails([method, formatDate(visitDate)]),
-      svg:
-        drawRect({ ...size, fill: printColors.panel }) +
-        drawElement('image', { ...size, href: photo.dataUri }),
+      svg: drawElement('image', { ...size, preserveAspectRatio: 'xMinYMax', href: photo.dataUri }),
     };
   });
   return createFigureBlocks(context, figures, size);
