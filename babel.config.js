@@ -7,4 +7,6 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
+  // Jest runs CommonJS, where `import()` is not available.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

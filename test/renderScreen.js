@@ -9,8 +9,11 @@ import { ServicesContext } from '../src/services';
 export function renderScreen(name, params, services) {
   const queryClient = createQueryClient();
   // A finite gcTime starts timers that outlive the test.
-  queryClient.setQueryDefaults([], { gcTime: Infinity });
-  queryClient.setMutationDefaults([], { gcTime: Infinity });
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
   const routes = name === 'HorseList' ? [{ name }] : [{ name: 'HorseList' }, { name, params }];
   return renderAsync(
     <RootView>

@@ -9,10 +9,17 @@ import { useDiscardGuard } from './useDiscardGuard';
  * `onSave(values)` and then calls `onSaved`, which may leave the screen. A failed save is shown
  * and keeps the form as it is; a second tap during a save is ignored.
  */
-export function useRecordForm({ schema, defaultValues, onSave, onSaved }) {
+export function useRecordForm({
+  schema,
+  defaultValues,
+  isDraftRestored = false,
+  onSave,
+  onSaved,
+  onDiscard,
+}) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const { showError } = useToast();
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const allowLeaving = useDiscardGuard(form.formState.isDirty || isDraftRestored, onDiscard);
   const hasSaveStarted = useRef(false);
 
   const submit = form.handleSubmit(async values => {
@@ -30,5 +37,11 @@ export function useRecordForm({ schema, defaultValues, onSave, onSaved }) {
     }
   });
 
-  return { control: form.control, isSaving: form.formState.isSubmitting, submit, allowLeaving };
+  return {
+    form,
+    control: form.control,
+    isSaving: form.formState.isSubmitting,
+    submit,
+    allowLeaving,
+  };
 }

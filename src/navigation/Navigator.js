@@ -1,7 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense } from 'react';
-import { LoadingState } from '../components/QueryState';
 import { useTheme } from '../theme';
 import { SCREENS } from './screens';
 
@@ -9,10 +7,6 @@ const Stack = createNativeStackNavigator();
 
 /** On these screens a drag from the left edge edits or orbits, so swipe-back is off. */
 const CANVAS_ROUTES = ['Workbench', 'Models', 'SavedModel'];
-
-function renderScreenLayout({ children }) {
-  return <Suspense fallback={<LoadingState />}>{children}</Suspense>;
-}
 
 export function Navigator({ initialState }) {
   const { colors, scheme } = useTheme();
@@ -24,7 +18,6 @@ export function Navigator({ initialState }) {
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <Stack.Navigator
-        screenLayout={renderScreenLayout}
         screenOptions={({ route }) => ({
           headerShown: false,
           gestureEnabled: !CANVAS_ROUTES.includes(route.name),

@@ -1,10 +1,5 @@
-import { lazy } from 'react';
 import { HorseListScreen } from '../screens/HorseListScreen';
-
-/** Defers evaluating a screen's modules until it is first opened. */
-function createLazyScreen(exportName, importModule) {
-  return lazy(async () => ({ default: (await importModule())[exportName] }));
-}
+import { createLazyScreen } from './createLazyScreen';
 
 /** Screen components by route name. The first is the initial route. */
 export const SCREENS = {

@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+import { addHorse } from '../../test/addRecords';
+import { createTestStore } from '../../test/createTestStore';
+import { renderScreen } from '../../test/renderScreen';
+import { pressButton, typeText } from '../../test/userActions';
+
+let store;
+beforeEach(async () => {
+  store = await createTestStore();
+});
+afterEach(() => store.dispose());
+
+test('an age over 50 is refused beside the field, and the name stays', async () => {
+  await renderScreen('HorseForm', {}, store);
+  await typeText('Name', 'Bramble');
+  await typeText('Age', '51');
+
+  await pressButton('Save horse');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/0 to 50/);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Bramble');
+});
+
+test('adding a client from the picker links it and keeps the form', async () => {
+  await renderScreen('HorseForm', {}, store);
+  await typeText('Name', 'Bramble');
+  await pressButton('Client: No client');
+  await typeText('Search or type a new name', "Sinéad O'Neill");
+
+  await pressButton("Add “Sinéad O'Neill” as a client");
+
+  expect(await screen.findByRole('button', { name: "Client: Sinéad O'Neill" })).toBeVisible();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Bramble');
+});
+
+test('Keep editing returns to the typed text', async () => {
+  await renderScreen('HorseForm', {}, store);
+  await typeText('Name', 'Bramble');
+  await pressButton('Back');
+
+  await pressButton('Keep editing');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Bramble');
+});
+
+test('an age of 0 is shown for editing', async () => {
+  const horse = await addHorse(store.repositories, { ageYears: 0 });
+
+  await renderScreen('HorseForm', { horseId: horse.id }, store);
+
+  expect(await screen.findByLabelText('Age')).toHaveDisplayValue('0');
+});
