@@ -6,6 +6,8 @@ import { pipeline } from 'node:stream/promises';
 import { pathToFileURL } from 'node:url';
 import { AppError } from '../../src/domain/AppError';
 
+const HASH_CHUNK_BYTE_COUNT = 1024 * 1024;
+
 /** Like Android, rejects a read that starts at or past the end of the file. */
 async function readBase64(filePath, position, length) {
   const handle = await fs.open(filePath);
@@ -46,7 +48,7 @@ async function listDirectory(directoryPath) {
 
 async function computeSha256(filePath) {
   const hash = createHash('sha256');
-  await pipeline(createReadStream(filePath), hash);
+  await pipeline(createReadStream(filePath, { highWaterMark: HASH_CHUNK_BYTE_COUNT }), hash);
   return hash.digest('hex');
 }
 

@@ -1,6 +1,7 @@
 import { errorCodes, keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { AppError } from '../domain/AppError';
+import { createId } from '../domain/createId';
 import { toFileUri, toPlainPath } from './fileUris';
 import { rethrowWriteError } from './storageErrors';
 
@@ -23,7 +24,11 @@ async function createTemporaryCopy(fileSystem, { uri, name }, copyName) {
   if (copy.status === 'error') {
     await rethrowWriteError(new AppError('fileUnavailable', { name, reason: copy.copyError }));
   }
-  const path = toPlainPath(copy.localUri);
+  // `shared` is emptied at launch, so a copy that is still in use when the app is killed is freed.
+  const directory = `${fileSystem.cacheDirectory}/shared`;
+  const path = `${directory}/${createId()}-${copyName}`;
+  await fileSystem.makeDirectory(directory);
+  await fileSystem.moveFile(toPlainPath(copy.localUri), path);
   return { path, name, byteSize: await fileSystem.getByteSize(path) };
 }
 

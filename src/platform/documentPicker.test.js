@@ -10,7 +10,15 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 jest.mock('@dr.pogodin/react-native-fs', () => ({ getFSInfo: async () => ({ freeSpace: 5e9 }) }));
 
-const { pickFiles, saveFile } = createDocumentPicker({ getByteSize: async () => 42 });
+jest.mock('../domain/createId', () => ({ createId: () => 'id' }));
+
+const fileSystem = {
+  cacheDirectory: '/cache',
+  getByteSize: async () => 42,
+  makeDirectory: jest.fn(),
+  moveFile: jest.fn(),
+};
+const { pickFiles, saveFile } = createDocumentPicker(fileSystem);
 const SAVE_OPTIONS = {
   path: '/cache/a b.json',
   fileName: 'a b.json',
@@ -48,8 +56,16 @@ describe('pickFiles', () => {
 
   test('returns the plain path and size of the copy with the original name', async () => {
     expect(await pickFiles({ kind: 'backup' })).toEqual([
-      { path: '/my cache/backup.json', name: '../Yard 1.json', byteSize: 42 },
+      { path: '/cache/shared/id-backup.json', name: '../Yard 1.json', byteSize: 42 },
     ]);
+  });
+
+  test('moves the copy to the directory that is emptied at launch', async () => {
+    await pickFiles({ kind: 'backup' });
+    expect(fileSystem.moveFile).toHaveBeenCalledWith(
+      '/my cache/backup.json',
+      '/cache/shared/id-backup.json',
+    );
   });
 
   test('names a file whose provider gives no name', async () => {
