@@ -1,7 +1,8 @@
 const PREVIEW_STATES = {
-  'Empty app': '',
-  'Sample practice': '?data=sample',
-  'Large practice': '?data=large',
+  Witherline: '',
+  'Reset to empty': '?reset',
+  'Reset to sample': '?reset&data=sample',
+  'Reset to large': '?reset&data=large',
 };
 
 /** Prints a link to each starting state of the preview, in place of Vite's own address. */

@@ -6,7 +6,7 @@ import { SCREENS } from './screens';
 const Stack = createNativeStackNavigator();
 
 /** On these screens a drag from the left edge edits or orbits, so swipe-back is off. */
-const CANVAS_ROUTES = ['Workbench', 'Models', 'SavedModel'];
+const CANVAS_ROUTES = ['Workbench', 'Models', 'SavedModel', 'SaddleCapture'];
 
 export function Navigator({ initialState }) {
   const { colors, scheme } = useTheme();

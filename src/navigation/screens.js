@@ -34,6 +34,10 @@ export const SCREENS = {
   Models: createLazyScreen('ModelsScreen', () => import('../screens/ModelsScreen')),
   SavedModels: createLazyScreen('SavedModelsScreen', () => import('../screens/SavedModelsScreen')),
   SavedModel: createLazyScreen('SavedModelScreen', () => import('../screens/SavedModelScreen')),
+  SaddleCapture: createLazyScreen(
+    'SaddleCaptureScreen',
+    () => import('../screens/SaddleCaptureScreen'),
+  ),
   Settings: createLazyScreen('SettingsScreen', () => import('../screens/SettingsScreen')),
   Letterhead: createLazyScreen('LetterheadScreen', () => import('../screens/LetterheadScreen')),
   About: createLazyScreen('AboutScreen', () => import('../screens/AboutScreen')),
