@@ -1,0 +1,36 @@
+import { getLocationKey } from './geometry';
+
+/**
+ * Returns the photos and tracings of `visit` that belong to the row `measurementId`, or to no row
+ * if it is null. Each photo gets `isTraced`: whether it has a tracing at any location.
+ */
+export function selectMeasurementMedia(visit, measurementId) {
+  const belongsToRow = record => record.measurementId === measurementId;
+  return {
+    photos: visit.photos.filter(belongsToRow).map(photo => ({
+      ...photo,
+      isTraced: visit.tracings.some(tracing => tracing.photoId === photo.id),
+    })),
+    tracings: visit.tracings.filter(belongsToRow),
+  };
+}
+
+/**
+ * Returns `[earlier, current]`: the visit's first tracing that has one at the same location in an
+ * earlier visit, or null. `horseTracings` is ordered newest visit first.
+ */
+export function findEarlierPair(horseTracings, visitId) {
+  const visitTracings = horseTracings.filter(tracing => tracing.visitId === visitId);
+  const earlierTracings = horseTracings.slice(
+    horseTracings.indexOf(visitTracings[0]) + visitTracings.length,
+  );
+  for (const current of visitTracings) {
+    const earlier = earlierTracings.find(
+      tracing => getLocationKey(tracing) === getLocationKey(current),
+    );
+    if (earlier) {
+      return [earlier, current];
+    }
+  }
+  return null;
+}
