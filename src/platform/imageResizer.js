@@ -1,6 +1,8 @@
 // nitro-image ignores EXIF orientation on Android. On iOS it applies it in `resize` but drops it in
 // `crop`. So both platforms start from the stored pixels, and this module makes them upright.
-import ExifReader from 'exifreader';
+import { createReader } from 'exifreader/core';
+import { jpeg } from 'exifreader/formats';
+import { Orientation } from 'exifreader/tags/exif';
 import { Platform } from 'react-native';
 import { Images } from 'react-native-nitro-image';
 import { AppError } from '../domain/AppError';
@@ -15,18 +17,13 @@ const WHITE = { r: 1, g: 1, b: 1, a: 1 };
 
 async function readHeader(fileSystem, path) {
   const bytes = fileSystem.decodeBase64(await fileSystem.readBase64(path, 0, HEADER_BYTE_COUNT));
-  const isJpeg = bytes[0] === JPEG_FIRST_BYTE;
-  return { isJpeg, transform: getUprightTransform(isJpeg ? readOrientation(bytes) : undefined) };
-}
-
-function readOrientation(jpegBytes) {
-  try {
-    const options = { expanded: true, includeTags: { exif: ['Orientation'] } };
-    return ExifReader.load(new Uint8Array(jpegBytes).buffer, options).exif?.Orientation?.value;
-  } catch {
-    // Absent or damaged metadata does not make the pixels unreadable.
-    return undefined;
-  }
+  const reader = createReader({ formats: [jpeg], tags: [Orientation] });
+  // Another format, or damaged metadata, does not make the pixels unreadable.
+  const tags = await reader.load(bytes).catch(() => ({}));
+  return {
+    isJpeg: bytes[0] === JPEG_FIRST_BYTE,
+    transform: getUprightTransform(tags.exif?.Orientation?.value),
+  };
 }
 
 /**

@@ -18,7 +18,7 @@ const ORIENTATIONS = [1, 2, 3, 4, 5, 6, 7, 8];
 function resizeImage({ orientation = 1, rows = STORED_ROWS, headerBytes, ...options } = {}) {
   const fileSystem = {
     readBase64: async () => (headerBytes ?? createMarkedJpeg({ orientation })).toString('base64'),
-    decodeBase64: base64 => Buffer.from(base64, 'base64'),
+    decodeBase64: base64 => new Uint8Array(Buffer.from(base64, 'base64')),
   };
   Images.loadFromFileAsync.mockImplementation(async () =>
     createImage(rows, Platform.OS === 'ios' ? orientation : 1),
