@@ -4,13 +4,10 @@ import { MeshViewer } from '../../src/components/MeshViewer/MeshViewer';
 import { useOrbitCamera } from '../../src/components/MeshViewer/useOrbitCamera';
 import { createMesh, MAX_TRIANGLE_COUNT } from '../../src/domain/mesh/createMesh';
 import { readPreviewParts } from '../../src/domain/usdz/readPreviewParts';
+import { createMemoryFile } from '../../test/createUsdz';
 
 async function readMesh(blob) {
-  const bytes = new Uint8Array(await blob.arrayBuffer());
-  const file = {
-    byteSize: bytes.length,
-    readBytes: async (position, length) => bytes.subarray(position, position + length),
-  };
+  const file = createMemoryFile(new Uint8Array(await blob.arrayBuffer()));
   return createMesh(await readPreviewParts(file, MAX_TRIANGLE_COUNT));
 }
 

@@ -12,8 +12,8 @@ const NO_CAPABILITIES = {
 const NativeModelView = requireNativeComponent('UsdzModelView');
 const NativeCaptureView = requireNativeComponent('UsdzCaptureView');
 
-function ModelView({ onLoad, onError, ...props }) {
-  return <NativeModelView onModelLoad={onLoad} onModelError={onError} {...props} />;
+function ModelView({ path, onLoad, onError, ...props }) {
+  return <NativeModelView path={path} onModelLoad={onLoad} onModelError={onError} {...props} />;
 }
 
 /** The module's rejection codes are AppError codes. */
