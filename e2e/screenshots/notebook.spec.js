@@ -72,6 +72,15 @@ test('comparisons', async ({ page }) => {
   await captureState(page, 'compare-three');
   await getControl(page, 'tab', 'Side by side').click();
   await captureState(page, 'compare-side-by-side');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Last rib /);
+  await getButton(page, 'Save comparison').waitFor();
+  await captureState(page, 'compare-visual-only');
+  await openApp(page);
+  await openHorse(page, 'Dulcie');
+  await pressButton(page, 'Compare');
+  await getHeading(page, 'Nothing to compare yet').waitFor();
+  await captureState(page, 'compare-empty');
 });
 
 test('clients and settings', async ({ page }) => {
@@ -89,7 +98,23 @@ test('clients and settings', async ({ page }) => {
   await pressButton(page, 'Settings');
   await getHeading(page, 'Storage used').waitFor();
   await captureState(page, 'settings');
+  await pressButton(page, /^Rowan Hale/);
+  await getButton(page, 'Save letterhead').waitFor();
+  await captureState(page, 'letterhead');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Limits and your data');
   await getHeading(page, 'Keep a backup').waitFor();
   await captureState(page, 'about');
+});
+
+test('a long name', async ({ page }) => {
+  await openApp(page, '?data=sample');
+  await openHorse(page, 'Kingsmead');
+  await captureState(page, 'horse-long-name');
+});
+
+test('a database that does not open', async ({ page }) => {
+  await page.goto('/app.html?database=unreadable');
+  await getButton(page, 'Try again').waitFor();
+  await captureState(page, 'startup-failed');
 });

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+import { findControlFaults } from './accessibility';
 import { COMPACT_VIEWPORT, EXPANDED_VIEWPORT } from './app';
 
 const VARIANTS = {
@@ -24,13 +26,14 @@ async function applyVariant(page, { viewport, colorScheme = 'light', textScale =
 
 /**
  * Writes the current state to `screenshots/<name>.<variant>.png` for each variant, or for those in
- * the comma-separated `SCREENSHOT_VARIANTS`.
+ * the comma-separated `SCREENSHOT_VARIANTS`, and checks its controls.
  */
 export async function captureState(page, name) {
   const variantNames = process.env.SCREENSHOT_VARIANTS?.split(',') ?? Object.keys(VARIANTS);
   for (const variantName of variantNames) {
     await applyVariant(page, VARIANTS[variantName]);
     await page.screenshot({ path: `screenshots/${name}.${variantName}.png` });
+    expect.soft(await findControlFaults(page), `${name}.${variantName}`).toEqual([]);
   }
   await applyVariant(page, VARIANTS.compact);
 }

@@ -24,7 +24,7 @@ function HeroCardContent({ picture, children }) {
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   card: {
     backgroundColor: colors.background,
-    borderColor: colors.surface,
+    borderColor: colors.border,
     borderRadius: radii.hero,
     borderWidth: 1,
     overflow: 'hidden',

@@ -1,5 +1,5 @@
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 import { i18n } from '.';
 
@@ -13,9 +13,10 @@ export function formatDate(isoDate, pattern = 'd MMM yyyy') {
   return format(parseISO(isoDate), pattern);
 }
 
-/** Formats a date as "8 Jan" in the current year and as "Jul 2026" in any other. */
+/** Formats a date as "8 Jan" within the last 12 months, and otherwise as "Jul 2025". */
 export function formatShortDate(isoDate) {
-  return formatDate(isoDate, isThisYear(parseISO(isoDate)) ? 'd MMM' : 'MMM yyyy');
+  const ageMonths = differenceInCalendarMonths(new Date(), parseISO(isoDate));
+  return formatDate(isoDate, ageMonths >= 0 && ageMonths < 12 ? 'd MMM' : 'MMM yyyy');
 }
 
 /** Formats a size in decimal units, as "12.5 MB". */

@@ -1,17 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { addHorse, addTracing, addVisit } from '../../test/addRecords';
 import { buildPoints } from '../../test/builders';
-import { createTestStore } from '../../test/createTestStore';
 import { renderScreen } from '../../test/renderScreen';
+import { setUpTestStore } from '../../test/setUpTestStore';
 import { pressButton, pressControl, typeText } from '../../test/userActions';
 
-let store;
+const store = setUpTestStore();
 let horseId;
 beforeEach(async () => {
-  store = await createTestStore();
   horseId = (await addHorse(store.repositories)).id;
 });
-afterEach(() => store.dispose());
 
 /** The tracings are at 0.5 mm/px, so the contour lies `offsetMm` below the origin. */
 async function addDatedTracing(visitDate, offsetMm, overrides) {

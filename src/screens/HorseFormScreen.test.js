@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { addHorse } from '../../test/addRecords';
-import { createTestStore } from '../../test/createTestStore';
 import { renderScreen } from '../../test/renderScreen';
+import { setUpTestStore } from '../../test/setUpTestStore';
 import { pressButton, typeText } from '../../test/userActions';
 
-let store;
-beforeEach(async () => {
-  store = await createTestStore();
-});
-afterEach(() => store.dispose());
+const store = setUpTestStore();
 
 test('an age over 50 is refused beside the field, and the name stays', async () => {
   await renderScreen('HorseForm', {}, store);

@@ -27,16 +27,12 @@ export function HorseListScreen({ navigation }) {
   const isExpanded = useIsExpanded();
   const totalCount = horseQuery.data?.totalCount;
   const isSearching = searchText !== '';
+  const isEmpty = counts?.horseCount === 0;
 
   const listHeader = (
     <>
-      {isSearching || counts?.horseCount > 0 ? (
-        <SearchField
-          label={t('horseList.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      ) : null}
+      <SearchField label={t('horseList.search')} value={searchText} onChangeText={setSearchText} />
+
       {counts && !isSearching ? <Shortcuts counts={counts} /> : null}
       {isSearching ? null : <UnfinishedWork />}
       {totalCount > 0 ? (
@@ -47,7 +43,7 @@ export function HorseListScreen({ navigation }) {
 
   return (
     <Screen
-      isScrollable={false}
+      isScrollable={isEmpty}
       isWide
       header={
         <RootHeader
@@ -69,21 +65,32 @@ export function HorseListScreen({ navigation }) {
         />
       }
     >
-      <CardGrid
-        items={horseQuery.data?.horses ?? []}
-        renderCard={horse => <HorseRow horse={horse} />}
-        columnCount={isExpanded ? 2 : 1}
-        header={listHeader}
-        ListEmptyComponent={<NoHorses horseQuery={horseQuery} isSearching={isSearching} />}
-        onEndReached={() =>
-          horseQuery.hasNextPage && horseQuery.fetchNextPage({ cancelRefetch: false })
-        }
-      />
+      {isEmpty ? (
+        <>
+          <Shortcuts counts={counts} />
+          <EmptyState
+            illustration={<ContourIllustration />}
+            title={t('horseList.emptyTitle')}
+            message={t('horseList.emptyMessage')}
+          />
+        </>
+      ) : (
+        <CardGrid
+          items={horseQuery.data?.horses ?? []}
+          renderCard={horse => <HorseRow horse={horse} />}
+          columnCount={isExpanded ? 2 : 1}
+          header={listHeader}
+          ListEmptyComponent={<NoMatch horseQuery={horseQuery} isSearching={isSearching} />}
+          onEndReached={() =>
+            horseQuery.hasNextPage && horseQuery.fetchNextPage({ cancelRefetch: false })
+          }
+        />
+      )}
     </Screen>
   );
 }
 
-function NoHorses({ horseQuery, isSearching }) {
+function NoMatch({ horseQuery, isSearching }) {
   const { t } = useTranslation();
   if (!horseQuery.data) {
     return <QueryState queries={[horseQuery]} />;
@@ -95,11 +102,5 @@ function NoHorses({ horseQuery, isSearching }) {
       title={t('horseList.noMatchTitle')}
       message={t('horseList.noMatchMessage')}
     />
-  ) : (
-    <EmptyState
-      illustration={<ContourIllustration />}
-      title={t('horseList.emptyTitle')}
-      message={t('horseList.emptyMessage')}
-    />
-  );
+  ) : null;
 }

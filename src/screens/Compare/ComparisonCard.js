@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LegendItem } from '../../components/ContourChart/SeriesPath';
 import { HeroCard } from '../../components/HeroCard';
 import { Row } from '../../components/Stack';
@@ -17,7 +17,7 @@ export function ComparisonCard({ tracings, comparison, mode }) {
   const Picture = mode === 'overlay' ? OverlayView : SideBySideView;
   return (
     <HeroCard picture={<Picture tracings={tracings} comparison={comparison} />}>
-      <Row isWrapping style={styles.legend}>
+      <View style={styles.legend}>
         {tracings.map(({ id, visitDate }, index) => {
           const date = formatDate(visitDate);
           return (
@@ -28,7 +28,7 @@ export function ComparisonCard({ tracings, comparison, mode }) {
             />
           );
         })}
-      </Row>
+      </View>
       {comparison.visualOnly ? null : <GapFigures tracings={tracings} comparison={comparison} />}
     </HeroCard>
   );
@@ -62,4 +62,6 @@ function GapFigures({ tracings, comparison: { peakGapMm, meanGapMm, pairs } }) {
   );
 }
 
-const styles = StyleSheet.create({ legend: { columnGap: spacing.lg } });
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
+});

@@ -14,7 +14,7 @@ import { Stat } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { selectLatestTracings } from '../../domain/tracingSelection';
 import { formatLocation, formatShortDate, joinDetails } from '../../i18n/format';
-import { spacing } from '../../theme';
+import { darkColors, spacing } from '../../theme';
 
 /** The horse's latest contours, profile and figures, above its actions. */
 export function HorseHero({ horse, tracings }) {
@@ -88,16 +88,36 @@ function LatestContours({ tracings }) {
   }
   const location = formatLocation(latestTracings[0]);
   return (
-    <ContourChart
-      tracings={latestTracings}
-      height={184}
-      label={t('horseDetail.contourLabel', { location })}
-    />
+    <View>
+      <ContourChart
+        tracings={latestTracings}
+        height={184}
+        label={t('horseDetail.contourLabel', { location })}
+      />
+      <Text
+        aria-hidden
+        variant="small"
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.location}
+      >
+        {location}
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  location: {
+    position: 'absolute',
+    bottom: spacing.sm,
+    alignSelf: 'center',
+    maxWidth: '60%',
+    padding: spacing.xs,
+    backgroundColor: darkColors.background,
+  },
   placeholder: {
     alignItems: 'center',
     gap: spacing.sm,
