@@ -3,8 +3,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect } from '@playwright/test';
+import { PHOTO_SIZE, traceCurve } from '../../dev/sampleData/sheetGeometry';
 import { followTouches, getFitTransform, toScreenPoint } from '../../src/domain/workbench/viewport';
-import { getControl, getField, getVisibleText, pressButton } from './app';
+import { getControl, getField, getVisibleText, openApp, pressButton } from './app';
+import { openVisit } from './visits';
 
 const SHEETS_DIRECTORY = path.resolve(__dirname, '../../test/fixtures/sheets');
 const PINCH_START_SPREAD_PT = 20;
@@ -109,6 +111,13 @@ export async function drawContour(page, sheet) {
   }
 }
 
+/** Draws `sheet.points` in one stroke over the whole photo. Returns the mapping of `zoomTo`. */
+export async function drawSingleStroke(page, sheet, points = sheet.points) {
+  const toPagePoint = await zoomTo(page, sheet);
+  await dragThrough(page, points.map(toPagePoint));
+  return toPagePoint;
+}
+
 export async function calibrate(page, sheet) {
   await selectStep(page, 'Scale');
   await placeHandle(page, sheet, sheet.scalePx1);
@@ -145,4 +154,18 @@ export async function traceSheet(page, sheet) {
   await drawContour(page, sheet);
   await calibrate(page, sheet);
   await align(page, sheet);
+}
+
+/** The sample practice's untraced photo, with the ruler and contour of its mid back sheet. */
+export const SAMPLE_SHEET = {
+  ...PHOTO_SIZE,
+  ...traceCurve({ location: 'mid_back', leftGain: 0.1 }, -0.011),
+};
+
+/** Launches the app with the sample practice and starts a tracing on `SAMPLE_SHEET`. */
+export async function openSampleSheet(page) {
+  await openApp(page, '?data=sample');
+  await openVisit(page, 'Captain Jack', '8 Jan 2027');
+  await pressButton(page, 'Trace: Mid back');
+  await waitForPhoto(page);
 }

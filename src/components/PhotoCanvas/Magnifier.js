@@ -51,8 +51,8 @@ export function Magnifier({ image, viewport, focusPoint, renderContent }) {
         </PhotoLayer>
       </Group>
       <Group style="stroke">
-        <Points points={CROSSHAIR} mode="lines" color={photoColors.shade} strokeWidth={3} />
-        <Points points={CROSSHAIR} mode="lines" color={photoColors.marker} strokeWidth={1} />
+        <Points points={CROSSHAIR} mode="lines" color={photoColors.marker} strokeWidth={4} />
+        <Points points={CROSSHAIR} mode="lines" color={darkColors.background} strokeWidth={2} />
         <Circle cx={0} cy={0} r={RADIUS_PT} color={photoColors.shade} strokeWidth={5} />
         <Circle cx={0} cy={0} r={RADIUS_PT} color={photoColors.marker} strokeWidth={3} />
       </Group>

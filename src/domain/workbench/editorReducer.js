@@ -9,15 +9,11 @@ import { simplifyStroke } from './simplifyStroke';
 import { getHandlePosition, moveHandle } from './tracingDocument';
 import { clampToImage } from './viewport';
 
-export function getContourTool(document) {
-  return document.points.length === 0 ? 'draw' : 'edit';
-}
-
 export function createEditorState({ document, lengthInput, imageSize, tool }) {
   return {
     imageSize,
     history: createHistory(document),
-    tool: tool ?? getContourTool(document),
+    tool: tool ?? (document.points.length === 0 ? 'draw' : 'edit'),
     selectedHandle: null,
     lengthInput,
     isPointLimitExceeded: false,
@@ -126,5 +122,9 @@ const REDUCERS = {
 };
 
 export function reduceEditor(state, action) {
-  return REDUCERS[action.type](state, action);
+  const nextState = REDUCERS[action.type](state, action);
+  const needsPoints = nextState.tool === 'edit' || nextState.tool === 'erase';
+  return needsPoints && nextState.history.present.points.length === 0
+    ? { ...nextState, tool: 'draw' }
+    : nextState;
 }

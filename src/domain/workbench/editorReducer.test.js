@@ -72,3 +72,9 @@ test('a path past the point limit is refused whole', () => {
   );
   expect([state.isPointLimitExceeded, state.history.present.points.length]).toEqual([true, 3000]);
 });
+
+test('undoing the last points returns to the draw tool', () => {
+  expect(runActions({ type: 'applyPath', path: createArch(9), mode: 'replace' }, undo).tool).toBe(
+    'draw',
+  );
+});

@@ -1,5 +1,5 @@
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
-import FlipVertical2 from 'lucide-react-native/icons/flip-vertical-2';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -35,12 +35,12 @@ export function OrientationSheet({ document, onConfirm, onClose }) {
       <UprightPreview document={oriented} />
       <Row>
         <ToolButton
-          icon={FlipVertical2}
+          icon={ArrowUpDown}
           label={t('workbench.orientation.flipUpDown')}
           onPress={() => setOriented(flipUpDown)}
         />
         <ToolButton
-          icon={FlipHorizontal2}
+          icon={ArrowLeftRight}
           label={t('workbench.orientation.flipLeftRight')}
           onPress={() => setOriented(flipLeftRight)}
         />

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../components/ConfirmProvider';
@@ -10,7 +10,10 @@ import { findPreviousTracing } from '../../domain/workbench/sites';
 import { toTracingFields } from '../../domain/workbench/tracingDocument';
 import { useServices } from '../../services';
 
-/** Saves the tracing, then returns to the visit or opens the comparison with `previousTracing`. */
+/**
+ * `save` returns to the visit, or to the comparison that the tracing was opened from.
+ * `saveAndCompare` opens the comparison with `previousTracing`, if that is not null.
+ */
 export function useTracingSave(session, { history, lengthInput }, draft) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -22,6 +25,9 @@ export function useTracingSave(session, { history, lengthInput }, draft) {
   const document = history.present;
   const saveTracing = useSaveTracing();
   const isSavingRef = useRef(false);
+  const isOpenedFromCompare = useNavigationState(
+    ({ routes, index }) => routes[index - 1]?.name === 'Compare',
+  );
   const previousTracing = findPreviousTracing(
     useHorseTracings(horseId).data ?? [],
     useHorseTimeline(horseId).data ?? [],
@@ -65,10 +71,11 @@ export function useTracingSave(session, { history, lengthInput }, draft) {
     leaveScreen();
   }
 
+  const returnToVisit = () => navigation.popTo('Visit', { visitId: photo.visitId });
   return {
-    previousTracing,
+    previousTracing: isOpenedFromCompare ? null : previousTracing,
     isSaving: saveTracing.isPending,
-    save: () => saveAndLeave(() => navigation.popTo('Visit', { visitId: photo.visitId })),
+    save: () => saveAndLeave(isOpenedFromCompare ? navigation.goBack : returnToVisit),
     saveAndCompare: () =>
       saveAndLeave(() =>
         navigation.replace('Compare', { horseId, tracingIds: [previousTracing.id, tracingId] }),

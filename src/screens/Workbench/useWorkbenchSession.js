@@ -32,5 +32,6 @@ export function useWorkbenchSession(params) {
       setSession(createdSession);
     }
   }
-  return { session, queries };
+  // A cached record that is being refreshed counts as loading too.
+  return { session, queries: queries.map(query => ({ ...query, isLoading: query.isFetching })) };
 }

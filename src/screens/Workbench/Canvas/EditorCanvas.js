@@ -112,7 +112,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    bottom: spacing.sm,
+    // Clear of the sheet's handle, whose target reaches above the sheet.
+    bottom: 20,
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     gap: spacing.sm,

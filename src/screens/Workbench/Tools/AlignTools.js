@@ -1,4 +1,4 @@
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import FlipVertical2 from 'lucide-react-native/icons/flip-vertical-2';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +55,7 @@ export function AlignTools({ state, dispatch, onOpenOrientation }) {
         onPress={() => selectHandle(selectedField === 'axisPx1' ? 'axisPx2' : 'axisPx1')}
       />
       <ToolButton
-        icon={FlipHorizontal2}
+        icon={FlipVertical2}
         label={t('workbench.align.orientation')}
         isDisabled={!isPlaced || !hasEnoughPoints(document)}
         onPress={onOpenOrientation}

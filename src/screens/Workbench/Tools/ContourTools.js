@@ -12,10 +12,8 @@ export function ContourTools({ state, dispatch, backtracks, onOpenAssist }) {
   const { t } = useTranslation();
   const document = state.history.present;
   const isEmpty = document.points.length === 0;
-  const replacePoints = (path, tool) => {
-    dispatch({ type: 'applyPath', path, mode: 'replace' });
-    dispatch({ type: 'selectTool', tool });
-  };
+  const replacePoints = points =>
+    dispatch({ type: 'updateDocument', update: current => ({ ...current, points }) });
   const [drawProps, editProps, eraseProps] = ['draw', 'edit', 'erase'].map(tool => ({
     label: t(`workbench.contour.${tool}`),
     isSelected: state.tool === tool,
@@ -23,12 +21,12 @@ export function ContourTools({ state, dispatch, backtracks, onOpenAssist }) {
   }));
 
   function getGuidance() {
-    if (state.tool === 'erase' && !isEmpty) {
+    if (state.tool === 'erase') {
       return {
         hint: t('workbench.contour.hints.erase'),
         action: {
           label: t('workbench.contour.clearAll'),
-          onPress: () => replacePoints([], 'draw'),
+          onPress: () => replacePoints([]),
         },
       };
     }
@@ -38,7 +36,7 @@ export function ContourTools({ state, dispatch, backtracks, onOpenAssist }) {
         hintColor: 'danger',
         action: {
           label: t('workbench.contour.trim'),
-          onPress: () => replacePoints(trimBacktracks(document.points, backtracks), state.tool),
+          onPress: () => replacePoints(trimBacktracks(document.points, backtracks)),
         },
       };
     }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { getContourTool } from '../../../domain/workbench/editorReducer';
 import { getStep } from '../../../domain/workbench/progress';
 import { AlignTools } from './AlignTools';
 import { ContourTools } from './ContourTools';
@@ -20,7 +19,7 @@ export function EditorTools(props) {
   const step = getStep(state.tool);
   const StepTools = STEP_TOOLS[step];
   const selectStep = value =>
-    dispatch({ type: 'selectTool', tool: value === 'contour' ? getContourTool(document) : value });
+    dispatch({ type: 'selectTool', tool: value === 'contour' ? 'edit' : value });
   return (
     <>
       <SegmentedControl
