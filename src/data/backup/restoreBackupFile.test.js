@@ -55,6 +55,8 @@ test.each([
   ['escaped slashes', () => JSON.stringify(document).replaceAll('/', '\\/')],
   ['\\u escapes', () => JSON.stringify(document).replace(/[+=\u0080-\uffff]/g, toUnicodeEscape)],
   ['ids that look like paths', () => replaceIds(index => `../../${index}`)],
+  ['a space before each time', () => JSON.stringify(document).replace(/T(?=\d\d:)/g, ' ')],
+  ['offsets without a colon', () => JSON.stringify(document).replace(/(\.\d{3})Z/g, '$1+0000')],
   ['integer ids', () => replaceIds(index => index)],
   [
     'unknown fields',

@@ -24,7 +24,8 @@ const getRejectionMessage = content =>
 test.each([
   ['horses', { ageYears: 51 }, 'horse 1 has a value that is not allowed: ageYears is 51'],
   ['horses', { name: undefined }, 'horse 1 has no name'],
-  ['visits', { visitDate: '01/02/2026' }, 'visitDate is "01/02/2026"'],
+  ['visits', { visitDate: '01/02/2026' }, '"01/02/2026". Write it as year-month-day'],
+  ['measurements', { valueMm: '12' }, 'not a number: valueMm is "12"'],
   ['visits', { horseId: 'h9' }, 'visit 1 refers to a record that is not there: horseId "h9"'],
   ['tracings', { points: [{ x: 1 }, {}, {}] }, 'tracing 1 has no points.0.y'],
   ['reports', { visitIds: ['v9'] }, 'not there: visitIds "v9"'],

@@ -28,7 +28,7 @@ const backupRecordSchemas = {
 };
 
 const propertySchemas = {
-  exportedAt: dateTimeSchema.nullable(),
+  exportedAt: z.preprocess(normalizeDateTime, dateTimeSchema.nullable()),
   fitterProfile: recordSchemas.fitterProfile.nullable(),
   set: z
     .object({ id: idSchema, fileNumber: z.int().positive(), fileCount: z.int().positive() })
@@ -36,12 +36,23 @@ const propertySchemas = {
   ...mapArrayNames(() => z.array(z.unknown()).nullable()),
 };
 
+const DATE_TIME_FIELDS = ['createdAt', 'updatedAt', 'capturedAt'];
 const ID_FIELDS = mapArrayNames(arrayName => ['id', ...Object.keys(REFERENCES[arrayName])]);
 
 const stringifyId = id => (Number.isSafeInteger(id) ? String(id) : id);
 
-function stringifyIds(arrayName, fields) {
+/** Accepts a space before the time and an offset without a colon, as other programs write them. */
+function normalizeDateTime(value) {
+  return typeof value === 'string'
+    ? value.replace(/^(\S{10}) /, '$1T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
+    : value;
+}
+
+function normalizeFields(arrayName, fields) {
   const copy = { ...fields };
+  for (const field of DATE_TIME_FIELDS) {
+    copy[field] = normalizeDateTime(fields[field]);
+  }
   for (const field of ID_FIELDS[arrayName]) {
     const value = fields[field] ?? undefined;
     copy[field] = Array.isArray(value) ? value.map(stringifyId) : stringifyId(value);
@@ -61,6 +72,8 @@ function createRecordError(issue, fields, { arrayName, number }) {
       number,
       field,
       value: quoteValue(value),
+      // Selects the variant of the message that says what form the value must have.
+      context: issue.format ?? issue.expected,
     });
   }
   const ownerArrayName = REFERENCES[arrayName][field];
@@ -74,7 +87,7 @@ export function parseBackupRecord(arrayName, element, number) {
   if (element === null || typeof element !== 'object' || Array.isArray(element)) {
     throw new AppError('backupInvalidRecord', { arrayName, number, value: quoteValue(element) });
   }
-  const fields = stringifyIds(arrayName, element);
+  const fields = normalizeFields(arrayName, element);
   const { data, error } = backupRecordSchemas[arrayName].safeParse(fields);
   if (error) {
     throw createRecordError(error.issues[0], fields, { arrayName, number });

@@ -11,7 +11,7 @@ const STATUS_LOOKS = {
   waiting: { fill: 'fill', color: 'textSecondary' },
   current: { fill: 'text', color: 'background' },
   done: { fill: 'accent', color: 'onAccent', icon: Check },
-  failed: { fill: 'dangerFill', color: 'danger', icon: X },
+  stopped: { fill: 'dangerFill', color: 'danger', icon: X },
 };
 
 /** Returns the status of step `index` in a sequence that has reached `currentIndex`. */
@@ -19,7 +19,7 @@ export function getStepStatus(index, currentIndex, jobState) {
   if (index !== currentIndex) {
     return index < currentIndex ? 'done' : 'waiting';
   }
-  return jobState === 'failed' ? 'failed' : 'current';
+  return jobState === 'failed' || jobState === 'cancelled' ? 'stopped' : 'current';
 }
 
 /** A `ListRow` for step `index` of a sequence: a step of one file, or one file of a set. */
