@@ -13,7 +13,7 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../src/assets/models');
 const HORSE_TRIANGLE_COUNT = 10000;
 /** The saddle's level of detail when it shares the triangle budget with the horse. */
 const MOUNTED_SADDLE_DETAIL = 0.54;
-const SADDLE_FOCUS = [0.25, 1.45, 0];
+const SADDLE_FOCUS = [0.25, 1.48, 0];
 const HORSE_OCCLUSION = { range: 0.4, strength: 0.9 };
 /** Weak, because the explode slider uncovers the surfaces that it darkens. */
 const SADDLE_OCCLUSION = { range: 0.06, strength: 0.45 };

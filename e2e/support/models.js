@@ -59,3 +59,23 @@ export async function dragViewer(page, deltaX, deltaY) {
   await page.mouse.move(startX + deltaX, startY + deltaY, { steps: 5 });
   await page.mouse.up();
 }
+
+/** Spreads two fingers from the centre of the viewer. */
+export async function pinchViewer(page) {
+  const { x, y, width, height } = await getViewer(page).boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouches = (type, offsets) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset, id) => ({
+        id,
+        x: x + width / 2 + offset,
+        y: y + height / 2,
+      })),
+    });
+  await dispatchTouches('touchStart', [-20, 20]);
+  for (const spread of [30, 45, 70, 100, 140]) {
+    await dispatchTouches('touchMove', [-spread, spread]);
+  }
+  await dispatchTouches('touchEnd', []);
+}

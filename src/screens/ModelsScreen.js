@@ -7,6 +7,7 @@ import { IconButton } from '../components/IconButton';
 import { MeshViewer } from '../components/MeshViewer/MeshViewer';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { ToolScreen } from '../components/ToolScreen';
+import { useUsdzCapabilities } from '../data/hooks/useUsdzCapabilities';
 import { Caption } from './Models/Caption';
 import { ILLUSTRATIONS } from './Models/illustrations';
 import { ModelsFooter } from './Models/ModelsFooter';
@@ -18,11 +19,13 @@ const COMPACT_TOOLS_HEIGHT = 280;
 export function ModelsScreen({ navigation }) {
   const { t } = useTranslation();
   const illustration = useIllustration();
+  const capabilities = useUsdzCapabilities();
   const { subject, selectedPartId } = illustration;
   const description = t(`models.subjects.${subject}.description`);
   const accessibilityLabel = selectedPartId
     ? t('models.selectedPart', { description, part: t(`models.parts.${selectedPartId}.name`) })
     : description;
+  const caption = <Caption subject={subject} partId={selectedPartId} />;
 
   return (
     <ToolScreen
@@ -60,10 +63,13 @@ export function ModelsScreen({ navigation }) {
         value={subject}
         onChange={illustration.selectSubject}
       />
-      <Caption subject={subject} partId={selectedPartId} />
-      {illustration.hasSaddle ? <SaddleTools illustration={illustration} /> : null}
+      {illustration.hasSaddle ? (
+        <SaddleTools illustration={illustration} caption={caption} />
+      ) : (
+        caption
+      )}
       <Banner message={t('models.disclaimer')} />
-      <ArNote />
+      {capabilities?.hasAr ? <ArNote /> : null}
     </ToolScreen>
   );
 }

@@ -65,8 +65,8 @@ function createLeg(sections, cannon, side, stance) {
 }
 
 export const legs = {
-  leftFore: createLeg(FORELEG_SECTIONS, FORE_CANNON, 1, -0.02),
-  rightFore: createLeg(FORELEG_SECTIONS, FORE_CANNON, -1, 0.09),
+  leftFore: createLeg(FORELEG_SECTIONS, FORE_CANNON, 1, 0.025),
+  rightFore: createLeg(FORELEG_SECTIONS, FORE_CANNON, -1, -0.075),
   leftHind: createLeg(HIND_LEG_SECTIONS, HIND_CANNON, 1, 0.02),
   rightHind: createLeg(HIND_LEG_SECTIONS, HIND_CANNON, -1, -0.15),
 };

@@ -1,6 +1,11 @@
 import { addVectors, scaleVector } from '../../../src/domain/mesh/vector';
 import { simplifyParts } from '../geometry/simplifyParts';
-import { mirrorSurface, mirrorVector, translateSurface } from '../geometry/surfaces';
+import {
+  mirrorSurface,
+  mirrorVector,
+  partitionSurface,
+  translateSurface,
+} from '../geometry/surfaces';
 import { MATERIALS } from '../materials';
 import { createFlap, createFlapStitches, createKneeRoll } from './flap';
 import {
@@ -17,7 +22,9 @@ import { SADDLE_X } from './tree';
 /** The sort offset of one layer on the left side: outwards, and a little upwards. */
 const LAYER_STEP = [0, 0.012, 0.02];
 const NORMAL_WEIGHT = 0.5;
-const MOUNTED_EXPLODE_OFFSET = [0, 0.32, 0];
+const MOUNTED_EXPLODE_OFFSET = [0, 0.25, 0];
+/** The girth sorts downwards below this height, where it passes under the horse. */
+const GIRTH_SPLIT_Y = 1.08;
 /** The mounted saddle and the horse have larger triangles, which need wider sort offsets. */
 const MOUNTED_SORT_SCALE = 1.9;
 
@@ -30,7 +37,7 @@ const PLACEMENTS = {
   stirrups: { layer: 4, explodeOffset: [-0.02, -0.2, 0.3] },
   skirts: { layer: 5, explodeOffset: [0, 0.08, 0.14] },
 };
-const SEAT_PLACEMENT = { sortOffset: [0, 0.08, 0], explodeOffset: [0, 0.2, 0] };
+const SEAT_PLACEMENT = { sortOffset: [0, 0.075, 0.055], explodeOffset: [0, 0.2, 0] };
 
 function createLeftPart(id, material, surface, extraLayers = 0) {
   const { layer, explodeOffset } = PLACEMENTS[id];
@@ -50,7 +57,7 @@ function addRightParts(leftParts) {
   ]);
 }
 
-/** Returns the saddle's large surfaces at full resolution, for `assembleSaddle`. */
+/** Returns the large surfaces of the saddle's left side at full resolution, for `assembleSaddle`. */
 export const createSaddleSurfaces = () => ({
   seatParts: createSeatParts(),
   skirt: createSkirt(),
@@ -76,12 +83,12 @@ export function assembleSaddle(surfaces, detail) {
   const [kneeRoll] = simplify([surfaces.kneeRoll], 400);
   const [skirt] = simplify([surfaces.skirt], 700);
 
-  const seatParts = simplify(surfaces.seatParts, 2200).map(part => ({
-    ...part,
-    ...MATERIALS.seatLeather,
-    ...SEAT_PLACEMENT,
-  }));
   const leftParts = [
+    ...simplify(surfaces.seatParts, 1100).map(part => ({
+      ...part,
+      ...MATERIALS.seatLeather,
+      ...SEAT_PLACEMENT,
+    })),
     createLeftPart('panels', MATERIALS.panelLeather, panel),
     createLeftPart('billets', MATERIALS.strapLeather, createBillets(3 + scaleCount(6))),
     createLeftPart('flaps', MATERIALS.flapLeather, flap),
@@ -91,27 +98,25 @@ export function assembleSaddle(surfaces, detail) {
     createLeftPart('skirts', MATERIALS.flapLeather, skirt),
   ];
   const decals = [
-    createLeftPart('flaps', MATERIALS.thread, createFlapStitches(), 1),
+    createLeftPart('flaps', MATERIALS.thread, createFlapStitches(), 2),
     createLeftPart('billets', MATERIALS.hole, createBilletHoles(), 0.7),
     createLeftPart('skirts', MATERIALS.steel, createSkirtNail(), 2),
   ];
-  return [...seatParts, ...addRightParts(detail < 1 ? leftParts : [...leftParts, ...decals])];
+  return addRightParts(detail < 1 ? leftParts : [...leftParts, ...decals]);
 }
 
 /** Returns `saddleParts` on the horse's back with a girth; exploding lifts them off it. */
 export function mountSaddle(saddleParts) {
-  const girth = {
-    ...MATERIALS.panelLeather,
-    ...createGirth(),
-    explodeOffset: [0, 0, 0],
-    sortOffset: [0, -0.03, 0.085],
-  };
+  const girthParts = partitionSurface(createGirth(), [
+    { field: (x, y) => y - GIRTH_SPLIT_Y, sortOffset: [0, -0.07, 0.075] },
+    { sortOffset: [0, 0.02, 0.08] },
+  ]).map(part => ({ ...part, ...MATERIALS.panelLeather, explodeOffset: [0, 0, 0] }));
   const mountedParts = saddleParts.map(part => ({
     ...part,
     explodeOffset: addVectors(part.explodeOffset, MOUNTED_EXPLODE_OFFSET),
     sortOffset: scaleVector(part.sortOffset, MOUNTED_SORT_SCALE),
   }));
-  return [...mountedParts, ...addRightParts([girth])].map(part =>
+  return [...mountedParts, ...addRightParts(girthParts)].map(part =>
     translateSurface(part, [SADDLE_X, 0, 0]),
   );
 }

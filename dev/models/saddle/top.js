@@ -3,7 +3,7 @@ import { sampleSpline, smoothstep } from '../geometry/curves';
 import { blendIntersection, blendUnion } from '../geometry/fields';
 import { meshField } from '../geometry/meshField';
 import { createOutline, getOutlineDistance } from '../geometry/outlines';
-import { partitionSurface } from '../geometry/surfaces';
+import { partitionSurface, splitSurface } from '../geometry/surfaces';
 import { backField, treeField } from './tree';
 
 const POMMEL_X = 0.035;
@@ -43,10 +43,11 @@ function seatField(x, y, z) {
   );
 }
 
-/** Returns the `pommel`, `cantle` and `seat`: three regions of one solid. */
+/** Returns the left half of the `pommel`, `cantle` and `seat`: three regions of one solid. */
 export function createSeatParts() {
-  const grid = { min: [0, 1.48, -0.18], max: [0.54, 1.78, 0.18], cellSize: CELL_SIZE };
-  return partitionSurface(meshField(seatField, grid), [
+  const grid = { min: [0, 1.48, -4 * CELL_SIZE], max: [0.54, 1.78, 0.18], cellSize: CELL_SIZE };
+  const leftHalf = splitSurface(meshField(seatField, grid), vertex => -vertex.position[2]).inside;
+  return partitionSurface(leftHalf, [
     { id: 'pommel', field: (x, y, z) => x - 0.105 + 3 * z * z },
     { id: 'cantle', field: (x, y, z) => 0.435 - 2.6 * z * z - x },
     { id: 'seat' },

@@ -22,7 +22,7 @@ half4 main(float2 lighting) {
   float3 dielectric =
       albedo * (diffuse * (0.55 + 0.55 * diffuse) + sheen) + sheen * 0.02 + highlight + rim * (0.12 * albedo + float3(0.009, 0.01, 0.012));
 
-  float reflection = 0.55 + 0.45 * cos((1.0 - specularCosine) * 11.0);
+  float reflection = 0.6 + 0.4 * cos((1.0 - specularCosine) * 6.5);
   float3 metal = albedo * reflection * (0.25 + diffuse);
 
   return half4(sqrt(min(mix(dielectric, metal, metalness), 1.0)) * opacity, opacity);

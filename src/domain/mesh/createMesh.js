@@ -13,6 +13,8 @@ const PART_DEFAULTS = {
 /** A part whose lowest point is within this fraction of the mesh height stands on the ground. */
 const CONTACT_HEIGHT_FRACTION = 0.005;
 
+const isStationary = part => part.explodeOffset.every(component => component === 0);
+
 function getBox(positions) {
   const min = [Infinity, Infinity, Infinity];
   const max = [-Infinity, -Infinity, -Infinity];
@@ -64,7 +66,7 @@ export function createMesh(inputParts, { focus } = {}) {
     extent,
     explodedExtent: getPartsExtent(parts, boxes, 1),
     contactExtents: boxes
-      .filter(box => box.min[1] <= contactY)
+      .filter((box, index) => box.min[1] <= contactY && isStationary(parts[index]))
       .map(box => getExtent([box.min, box.max])),
     focus: focus ?? extent.center,
     triangleCount: parts.reduce((count, part) => count + part.indices.length / 3, 0),

@@ -10,8 +10,8 @@ import { ToolButton } from '../../components/ToolButton';
 import { SADDLE_PART_IDS } from '../../domain/mesh/saddleParts';
 import { spacing, useIsExpanded } from '../../theme';
 
-/** The part list, the explode slider and the transparency toggle. */
-export function SaddleTools({ illustration }) {
+/** The part list, then `caption`, the explode slider and the transparency toggle. */
+export function SaddleTools({ illustration, caption }) {
   const { t } = useTranslation();
   const isExpanded = useIsExpanded();
   return (
@@ -23,6 +23,7 @@ export function SaddleTools({ illustration }) {
         onChange={illustration.togglePart}
         isScrollable={!isExpanded}
       />
+      {caption}
       <Row gap="md">
         <ExplodeSlider key={illustration.resetCount} explode={illustration.explode} />
         <ToolButton

@@ -6,5 +6,5 @@ import saddledHorse from '../../assets/models/saddledHorse.json';
 export const ILLUSTRATIONS = {
   horse: { encodedMesh: horse, hasSaddle: false },
   saddle: { encodedMesh: saddle, hasSaddle: true, saddleZoom: 1 },
-  saddledHorse: { encodedMesh: saddledHorse, hasSaddle: true, saddleZoom: 2.6 },
+  saddledHorse: { encodedMesh: saddledHorse, hasSaddle: true, saddleZoom: 2.4 },
 };
