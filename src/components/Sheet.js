@@ -131,7 +131,7 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     backgroundColor: colors.surface,
   },
   dialog: { width: 480, paddingBottom: 20, borderRadius: radii.sheet },
-  filling: { flex: 1 },
+  filling: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
   header: { paddingHorizontal: 20, paddingBottom: spacing.sm },
   body: { gap: spacing.md, paddingHorizontal: 20, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: 20, paddingTop: spacing.lg },

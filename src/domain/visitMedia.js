@@ -1,18 +1,18 @@
 import { getLocationKey } from './geometry';
 
 /**
- * Returns the photos and tracings of `visit` that belong to the row `measurementId`, or to no row
- * if it is null. Each photo gets `isTraced`: whether it has a tracing at any location.
+ * Returns the tracings and photos of `visit` that belong to the row `measurementId`, or to no row
+ * if it is null. The photos include those that the tracings were made from, since one sheet can
+ * hold several rows' curves. Each photo gets `isTraced`: whether it has a tracing at any location.
  */
 export function selectMeasurementMedia(visit, measurementId) {
   const belongsToRow = record => record.measurementId === measurementId;
-  return {
-    photos: visit.photos.filter(belongsToRow).map(photo => ({
-      ...photo,
-      isTraced: visit.tracings.some(tracing => tracing.photoId === photo.id),
-    })),
-    tracings: visit.tracings.filter(belongsToRow),
-  };
+  const isSourceOf = (photo, tracings) => tracings.some(tracing => tracing.photoId === photo.id);
+  const tracings = visit.tracings.filter(belongsToRow);
+  const photos = visit.photos
+    .filter(photo => belongsToRow(photo) || isSourceOf(photo, tracings))
+    .map(photo => ({ ...photo, isTraced: isSourceOf(photo, visit.tracings) }));
+  return { photos, tracings };
 }
 
 /**

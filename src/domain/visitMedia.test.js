@@ -11,6 +11,14 @@ test('a photo is traced even if its tracing belongs to another row', () => {
   });
 });
 
+test('a row shows the photo of another row that its tracing was made from', () => {
+  const visit = {
+    photos: [{ id: 'photo', measurementId: 'a' }],
+    tracings: [{ photoId: 'photo', measurementId: 'b' }],
+  };
+  expect(selectMeasurementMedia(visit, 'b').photos).toMatchObject([{ id: 'photo' }]);
+});
+
 describe('findEarlierPair', () => {
   const tracings = [
     { visitId: 'third', location: 'withers' },

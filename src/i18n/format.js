@@ -41,3 +41,9 @@ export function joinDetails(parts) {
 export function formatSaddle({ saddleMake, saddleModel, saddleSize, treeWidth }) {
   return joinDetails([`${saddleMake} ${saddleModel}`.trim(), saddleSize, treeWidth]);
 }
+
+/** Returns a Measurement's method and value as "Flexicurve · 306 mm". */
+export function formatMeasurement({ method, valueMm }) {
+  const value = valueMm === null ? null : i18n.t('units.millimetres', { value: valueMm });
+  return joinDetails([i18n.t(`methods.${method}`), value]);
+}

@@ -12,26 +12,32 @@ import { ZoomablePhoto } from './PhotoViewer/ZoomablePhoto';
 
 export function PhotoViewerScreen({ route, navigation }) {
   const photoQuery = usePhoto(route.params.photoId);
+  const deletePhoto = useDeletePhoto();
+  const photo = photoQuery.data;
+  // After a delete the screen is only seen sliding away.
+  const fallback = deletePhoto.isIdle ? <PendingScreen queries={[photoQuery]} /> : <Screen />;
   return (
     <ThemeScope scheme="dark">
-      {photoQuery.data ? (
-        <PhotoViewer photo={photoQuery.data} navigation={navigation} />
+      {photo ? (
+        <PhotoViewer
+          photo={photo}
+          navigation={navigation}
+          onDelete={() => deletePhoto.mutateAsync(photo.id)}
+        />
       ) : (
-        <PendingScreen queries={[photoQuery]} />
+        fallback
       )}
     </ThemeScope>
   );
 }
 
-function PhotoViewer({ photo, navigation }) {
+function PhotoViewer({ photo, navigation, onDelete }) {
   const { t } = useTranslation();
   const { image, error } = useDisplayImage(photo);
   const confirmDelete = useDeleteConfirmation();
   const impact = usePhotoDeleteImpact(photo.id).data;
-  const deletePhoto = useDeletePhoto();
 
   const requestDelete = async () => {
-    const onDelete = () => deletePhoto.mutateAsync(photo.id);
     if (await confirmDelete({ title: t('photoViewer.deleteTitle'), impact, onDelete })) {
       navigation.goBack();
     }

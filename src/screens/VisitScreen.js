@@ -1,11 +1,13 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Ruler from 'lucide-react-native/icons/ruler';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../components/Banner';
 import { IconButton } from '../components/IconButton';
 import { NotesSection } from '../components/NotesSection';
 import { PendingScreen, Screen } from '../components/Screen';
 import { Section } from '../components/Section';
 import { Columns, Stack } from '../components/Stack';
-import { useVisit } from '../data/hooks/visits';
+import { useDeleteVisit, useVisit } from '../data/hooks/visits';
 import { formatDate } from '../i18n/format';
 import { useIsExpanded } from '../theme';
 import { AdjustmentList } from './Visit/AdjustmentList';
@@ -19,8 +21,10 @@ export function VisitScreen({ route, navigation }) {
   const isExpanded = useIsExpanded();
   const visitQuery = useVisit(visitId);
   const visit = visitQuery.data;
+  const deleteVisit = useDeleteVisit();
   if (!visit) {
-    return <PendingScreen queries={[visitQuery]} />;
+    // After a delete the screen is only seen sliding away.
+    return deleteVisit.isIdle ? <PendingScreen queries={[visitQuery]} /> : <Screen />;
   }
 
   const hasMeasurements = visit.measurements.length > 0;
@@ -50,6 +54,9 @@ export function VisitScreen({ route, navigation }) {
           {isExpanded ? writtenRecord : null}
         </Stack>
         <Stack gap="lg">
+          {visit.photos.length === 0 ? (
+            <Banner icon={Ruler} message={t('visit.noPhotosHint')} />
+          ) : null}
           {hasMeasurements ? (
             <Section title={t('visit.measurements')}>
               {visit.measurements.map(measurement => (
@@ -61,7 +68,7 @@ export function VisitScreen({ route, navigation }) {
             <MediaCard visit={visit} measurement={null} />
           </Section>
           {isExpanded ? null : writtenRecord}
-          <VisitActions visit={visit} />
+          <VisitActions visit={visit} onDelete={() => deleteVisit.mutateAsync(visitId)} />
         </Stack>
       </Columns>
     </Screen>

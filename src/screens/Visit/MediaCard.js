@@ -7,7 +7,7 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { usePickPhoto } from '../../data/hooks/photos';
 import { selectMeasurementMedia } from '../../domain/visitMedia';
-import { formatLocation, joinDetails } from '../../i18n/format';
+import { formatLocation, formatMeasurement } from '../../i18n/format';
 import { spacing } from '../../theme';
 import { AddPhotoButtons, AddPhotoMenu } from './AddPhotoControls';
 import { PhotoTile } from './PhotoTile';
@@ -23,10 +23,9 @@ export function MediaCard({ visit, measurement }) {
   const measurementId = measurement?.id;
   const { photos, tracings } = selectMeasurementMedia(visit, measurementId ?? null);
   const subject = measurement ? formatLocation(measurement) : null;
-  const hasTiles = photos.length + tracings.length > 0;
+  const hasTiles = photos.length > 0;
   const hasMenu = Boolean(measurement) && hasTiles;
-  const canReusePhoto =
-    Boolean(measurement) && tracings.length === 0 && visit.photos.length > photos.length;
+  const canReusePhoto = Boolean(measurement) && !hasTiles && visit.photos.length > 0;
   const photoControls = { target: { visitId: visit.id, measurementId }, subject, pickPhoto };
 
   return (
@@ -65,18 +64,13 @@ export function MediaCard({ visit, measurement }) {
 }
 
 function MeasurementSummary({ measurement }) {
-  const { t } = useTranslation();
-  const { method, valueMm } = measurement;
   return (
     <View style={styles.summary}>
       <Text role="heading" variant="heading">
         {formatLocation(measurement)}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {joinDetails([
-          t(`methods.${method}`),
-          valueMm !== null && t('units.millimetres', { value: valueMm }),
-        ])}
+        {formatMeasurement(measurement)}
       </Text>
     </View>
   );

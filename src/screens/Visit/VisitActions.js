@@ -8,18 +8,12 @@ import { DeleteButton } from '../../components/DeleteButton';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { useToast } from '../../components/ToastProvider';
-import {
-  useDeleteVisit,
-  useMoveVisit,
-  useVisitDeleteImpact,
-  useVisitMoveImpact,
-} from '../../data/hooks/visits';
+import { useMoveVisit, useVisitDeleteImpact, useVisitMoveImpact } from '../../data/hooks/visits';
 import { HorsePicker } from './HorsePicker';
 
-export function VisitActions({ visit }) {
+export function VisitActions({ visit, onDelete }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const deleteVisit = useDeleteVisit();
   return (
     <Stack>
       <MoveVisitButton visit={visit} />
@@ -27,7 +21,7 @@ export function VisitActions({ visit }) {
         label={t('visit.delete')}
         title={t('visit.deleteTitle')}
         impact={useVisitDeleteImpact(visit.id).data}
-        onDelete={() => deleteVisit.mutateAsync(visit.id)}
+        onDelete={onDelete}
         onDeleted={() => navigation.goBack()}
       />
     </Stack>
@@ -58,6 +52,7 @@ function MoveVisitButton({ visit }) {
       title: t('visit.moveConfirmTitle', { horseName: horse.name }),
       message: describeMove(t, impact, visit.horseName),
       confirmLabel: t('visit.moveConfirm'),
+      isDestructive: impact.comparisonCount > 0,
     });
     if (isConfirmed) {
       moveVisit.mutate(

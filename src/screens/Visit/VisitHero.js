@@ -10,6 +10,8 @@ import { useHorseTracings } from '../../data/hooks/tracings';
 import { findEarlierPair } from '../../domain/visitMedia';
 import { formatDate } from '../../i18n/format';
 
+const MAX_TITLE_LENGTH = 40;
+
 /** The visit's saddle and, once it has a tracing with an earlier one, the way to compare them. */
 export function VisitHero({ visit }) {
   const { t } = useTranslation();
@@ -24,7 +26,11 @@ export function VisitHero({ visit }) {
         <Text variant="caption" color="textSecondary">
           {t('visit.saddle')}
         </Text>
-        {saddleName ? <Text variant="title">{saddleName}</Text> : null}
+        {saddleName ? (
+          <Text variant={saddleName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
+            {saddleName}
+          </Text>
+        ) : null}
         {saddleName || hasFigures ? null : <Text variant="heading">{t('visit.noSaddle')}</Text>}
       </Stack>
       {hasFigures ? (

@@ -55,7 +55,11 @@ function AdjustmentRow({ index, onRemove }) {
           values={ADJUSTMENT_KINDS}
           labelsKey="adjustmentKinds"
         />
-        <DateField name={`${name}.performedAt`} label={t('visitForm.performedAt')} />
+        <DateField
+          name={`${name}.performedAt`}
+          label={t('visitForm.performedAt')}
+          pattern="d MMM yy"
+        />
       </FieldPair>
       <FormTextField
         control={control}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/HeroCard';
@@ -9,10 +9,10 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useVisit } from '../../data/hooks/visits';
 import { findPreviousVisit } from '../../domain/visitFormValues';
-import { formatDate, formatLocation, formatSaddle, joinDetails } from '../../i18n/format';
-import { spacing } from '../../theme';
+import { formatDate, formatLocation, formatMeasurement, formatSaddle } from '../../i18n/format';
+import { createThemedStyles } from '../../theme';
 
-const NOTES_EXCERPT_LENGTH = 240;
+const EXCERPT_LENGTH = 240;
 
 /** The read-only visit that precedes the date in the form. */
 export function PreviousVisitPanel({ timeline }) {
@@ -38,7 +38,7 @@ export function PreviousVisitPanel({ timeline }) {
         </Stack>
         <ErrorBanner error={error} />
         {details ? <RowSummaries visit={details} /> : null}
-        {previousVisit.notes ? <Notes text={previousVisit.notes} /> : null}
+        {previousVisit.notes ? <Excerpt text={previousVisit.notes} isGroup /> : null}
       </HeroCard>
     </View>
   );
@@ -46,25 +46,30 @@ export function PreviousVisitPanel({ timeline }) {
 
 function RowSummaries({ visit }) {
   const { t } = useTranslation();
-  const summaries = [
-    ...visit.measurements.map(measurement => ({
-      id: measurement.id,
-      title: formatLocation(measurement),
-      detail: joinDetails([
-        t(`methods.${measurement.method}`),
-        measurement.valueMm !== null && t('units.millimetres', { value: measurement.valueMm }),
-      ]),
-      note: measurement.notes,
-    })),
-    ...visit.adjustments.map(adjustment => ({
-      id: adjustment.id,
-      title: t(`adjustmentKinds.${adjustment.kind}`),
-      detail: formatDate(adjustment.performedAt),
-      note: adjustment.description,
-    })),
-  ];
+  const measurements = visit.measurements.map(measurement => ({
+    id: measurement.id,
+    title: formatLocation(measurement),
+    detail: formatMeasurement(measurement),
+    note: measurement.notes,
+  }));
+  const adjustments = visit.adjustments.map(({ id, kind, performedAt, description }) => ({
+    id,
+    title: t(`adjustmentKinds.${kind}`),
+    detail: formatDate(performedAt),
+    note: description,
+  }));
+  return (
+    <>
+      <SummaryGroup summaries={measurements} />
+      <SummaryGroup summaries={adjustments} />
+    </>
+  );
+}
+
+function SummaryGroup({ summaries }) {
+  const styles = useStyles();
   return summaries.length > 0 ? (
-    <Stack>
+    <Stack style={styles.group}>
       {summaries.map(({ id, title, detail, note }) => (
         <View key={id}>
           <Row isWrapping style={styles.summary}>
@@ -75,29 +80,27 @@ function RowSummaries({ visit }) {
               {detail}
             </Text>
           </Row>
-          {note ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={4}>
-              {note}
-            </Text>
-          ) : null}
+          {note ? <Excerpt text={note} color="textSecondary" /> : null}
         </View>
       ))}
     </Stack>
   ) : null;
 }
 
-function Notes({ text }) {
+/** Long `text` is cut to a few lines until the fitter asks for all of it. */
+function Excerpt({ text, color, isGroup = false }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const isCollapsed = !isExpanded && text.length > NOTES_EXCERPT_LENGTH;
+  const isCollapsed = !isExpanded && text.length > EXCERPT_LENGTH;
   return (
-    <View>
-      <Text variant="caption" numberOfLines={isCollapsed ? 4 : undefined}>
+    <View style={isGroup ? styles.group : null}>
+      <Text variant="caption" color={color} numberOfLines={isCollapsed ? 4 : undefined}>
         {text}
       </Text>
       {isCollapsed ? (
         <Button
-          label={t('visitForm.showAllNotes')}
+          label={t('visitForm.showAll')}
           variant="quiet"
           isSmall
           onPress={() => setIsExpanded(true)}
@@ -108,8 +111,14 @@ function Notes({ text }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  group: {
+    marginTop: -spacing.xs,
+    paddingTop: spacing.md,
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+  },
   summary: { justifyContent: 'space-between', rowGap: 0 },
   title: { flexShrink: 1 },
   showAll: { alignSelf: 'flex-start', marginBottom: -spacing.md, paddingHorizontal: 0 },
-});
+}));
