@@ -14,6 +14,8 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const sharedOptions = {
+  // three's CommonJS entry only prints a deprecation warning and re-exports this file.
+  moduleNameMapper: { '^three$': '<rootDir>/node_modules/three/build/three.module.js' },
   transform: { '\\.(m?js|jsx|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
 };

@@ -2,7 +2,7 @@ import { AppError } from '../AppError';
 import { isUsdLayer, readEntryChunks, readUsdzEntries } from './readUsdzEntries';
 
 /** Layers are parsed in one call on the JavaScript thread, which this limit keeps to seconds. */
-export const MAX_LAYERS_BYTE_SIZE = 12_000_000;
+export const MAX_LAYERS_BYTE_SIZE = 8_000_000;
 
 /** Returns the bytes of each USD layer by entry name, root layer first. Textures are not read. */
 export async function readUsdzLayers(file) {
