@@ -28,6 +28,8 @@ export default defineConfig({
   },
   optimizeDeps: {
     entries: ['app.html'],
+    // Each icon is its own entry, so a newly used one would restart the optimiser.
+    exclude: ['lucide-react-native'],
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
       plugins: [createBabelPlugin()],
