@@ -1,13 +1,14 @@
 import { AppError } from '../domain/AppError';
-import { formatByteSize, formatDate } from './format';
+import { formatDate } from './format';
+import { formatByteSizeRoundedUp } from './formatByteSizeRoundedUp';
 import { getErrorMessage, i18n } from '.';
 
 const DETAIL_FORMATTERS = {
   arrayName: arrayName => i18n.t(`backup.recordNames.${arrayName}`),
   ownerArrayName: arrayName => i18n.t(`backup.recordNames.${arrayName}`),
-  byteSize: formatByteSize,
-  requiredByteSize: formatByteSize,
-  shortfallByteSize: formatByteSize,
+  byteSize: formatByteSizeRoundedUp,
+  requiredByteSize: formatByteSizeRoundedUp,
+  shortfallByteSize: formatByteSizeRoundedUp,
   visitDate: formatDate,
 };
 

@@ -1,8 +1,9 @@
 import { readdirSync, rmSync } from 'node:fs';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { exportDocument, storePractice, writeBackupText } from '../../test/backup/storePractice';
 import { renderScreen } from '../../test/renderScreen';
 import { setUpTestStore } from '../../test/setUpTestStore';
+import { pressControl } from '../../test/userActions';
 import { getAbsolutePath } from '../data/media/mediaPaths';
 
 // A limit of 100 kB lets two small horses need two files.
@@ -24,7 +25,7 @@ const listSharedEntries = () => readdirSync(`${store.fileSystem.cacheDirectory}/
 
 async function pressButtons(...names) {
   for (const name of names) {
-    fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+    await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
   }
 }
 
@@ -100,7 +101,6 @@ describe('a backup over the limit', () => {
     'Make file 1 of 2',
     'Save to Files',
   ];
-  const checkHorse = async name => fireEvent.press(await screen.findByRole('checkbox', { name }));
   beforeEach(() => storeHorses(2));
 
   test('does not count while its set is unfinished', async () => {
@@ -117,7 +117,7 @@ describe('a backup over the limit', () => {
 
   test('does not count when only a selection is saved', async () => {
     await openAndPress(/^Choose horses/);
-    await checkHorse(/^Horse 2/);
+    await pressControl('checkbox', /^Horse 2/);
     await pressButtons('Export selection', 'Save to Files');
     await findHeading('Selection saved');
     expect(await readLastBackupTime()).toBeNull();

@@ -25,6 +25,7 @@ export async function verifyBackupFile(services, file, expectedCounts, { signal,
     return { path: scratchPath };
   }
 
+  onProgress(0);
   try {
     await checkBackupFile(services, file, signal);
     const { records } = await readBackup(fileSystem, file, { allocateFile, signal, onProgress });

@@ -30,6 +30,7 @@ export async function writeBackupFile(fileSystem, path, contents, { signal, onPr
     pendingText += formatMediaSuffix(await pendingSha256);
   }
 
+  onProgress(0);
   for (const segment of serializeBackup(contents)) {
     if (typeof segment === 'string') {
       pendingText += segment;

@@ -13,8 +13,8 @@ const ACTIVE_STATES = ['sizing', 'running', 'verifying'];
 
 /**
  * Holds one in-memory job of `kind` 'export' or 'import'. `run(operation)` calls
- * `operation({signal, onProgress})`; `onProgress` merges its argument into the job. Unmounting
- * cancels the job.
+ * `operation({signal, onProgress})`; `onProgress` merges its argument into the job. After a
+ * cancel or failure, `previousState` is the state that was interrupted. Unmounting cancels the job.
  */
 export function useBackupJob(kind) {
   const [job, setJob] = useState(IDLE_JOB);
@@ -30,7 +30,9 @@ export function useBackupJob(kind) {
     const id = createId();
     // A job that was reset or replaced still runs to the end of its current chunk.
     const updateJob = changes =>
-      setJob(current => (current.id === id ? { ...current, ...changes } : current));
+      setJob(current =>
+        current.id === id ? { ...current, ...changes, previousState: current.state } : current,
+      );
 
     setJob({ ...IDLE_JOB, id, state: 'sizing' });
     try {

@@ -18,7 +18,14 @@ export function ExportActions({ backupExport, onClose }) {
     return <Button label={t('common.cancel')} variant="secondary" onPress={job.cancel} />;
   }
   if (job.state === 'cancelled' || job.state === 'failed') {
-    return <Button label={t('common.tryAgain')} onPress={makeNextFile} />;
+    return (
+      <ActionRow>
+        {savedFileCount === 0 ? (
+          <Button label={t('common.close')} variant="secondary" onPress={onClose} />
+        ) : null}
+        <Button label={t('common.tryAgain')} onPress={makeNextFile} />
+      </ActionRow>
+    );
   }
   const shareButton = job.result ? (
     <Button label={t('backup.export.share')} variant="secondary" {...shareProps} />

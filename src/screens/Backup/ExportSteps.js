@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
 import { Section } from '../../components/Section';
-import { formatByteSize } from '../../i18n/format';
+import { formatByteSizeRoundedUp } from '../../i18n/formatByteSizeRoundedUp';
 import { getStepStatus, StepRow } from './StepRow';
 
 const STEP_STATES = ['running', 'verifying', 'done'];
 const MAX_LISTED_NAME_COUNT = 3;
 
-/** The steps of one file while its `job` is active. */
+/** The steps of one file until its `job` is done. */
 export function ExportSteps({ job }) {
   const { t } = useTranslation();
-  const currentIndex = Math.max(STEP_STATES.indexOf(job.state), 0);
+  const reachedState = job.isActive ? job.state : job.previousState;
+  const currentIndex = Math.max(STEP_STATES.indexOf(reachedState), 0);
   return (
     <Section title={t('backup.export.stepsSection')}>
       <CardList>
@@ -50,7 +51,7 @@ export function SetFiles({ plan, job, savedFileCount }) {
             status={getStepStatus(index, savedFileCount, job.state)}
             title={t('backup.fileOfSet', { fileNumber: index + 1, fileCount: plan.files.length })}
             subtitle={describeBundles(t, bundles)}
-            value={formatByteSize(byteSize)}
+            value={formatByteSizeRoundedUp(byteSize)}
           />
         ))}
       </CardList>

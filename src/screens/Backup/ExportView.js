@@ -100,7 +100,7 @@ export function ExportView({ backupExport, onFinish }) {
         <Stack gap="lg">
           <ExportNotes plan={plan} file={job.result} />
           {isSet ? <SetFiles plan={plan} job={job} savedFileCount={savedFileCount} /> : null}
-          {job.isActive && !isSet ? <ExportSteps job={job} /> : null}
+          {!job.result && !isSet ? <ExportSteps job={job} /> : null}
           {job.result ? (
             <RecordCounts title={t('backup.export.contentsSection')} counts={job.result.counts} />
           ) : null}

@@ -5,15 +5,15 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { MAX_BACKUP_BYTE_SIZE } from '../../domain/backup/backupFormat';
-import { formatByteSize } from '../../i18n/format';
+import { formatByteSizeRoundedUp } from '../../i18n/formatByteSizeRoundedUp';
 import { spacing } from '../../theme';
 
 /** The running total of a selection against the size limit, with the button that exports it. */
 export function SelectionTotal({ selectedCount, byteSize, onExport }) {
   const { t } = useTranslation();
   const isOverLimit = byteSize > MAX_BACKUP_BYTE_SIZE;
-  const size = formatByteSize(selectedCount > 0 ? byteSize : 0);
-  const limit = formatByteSize(MAX_BACKUP_BYTE_SIZE);
+  const size = formatByteSizeRoundedUp(selectedCount > 0 ? byteSize : 0);
+  const limit = formatByteSizeRoundedUp(MAX_BACKUP_BYTE_SIZE);
   return (
     <>
       <Stack aria-live="polite" style={styles.total}>

@@ -10,7 +10,7 @@ import { SearchField } from '../../components/SearchField';
 import { Row, Stack } from '../../components/Stack';
 import { planSelectionExport } from '../../domain/backup/planExport';
 import { foldSearchText } from '../../domain/validation/foldSearchText';
-import { formatByteSize } from '../../i18n/format';
+import { formatByteSizeRoundedUp } from '../../i18n/formatByteSizeRoundedUp';
 import { createThemedStyles } from '../../theme';
 import { SelectionTotal } from './SelectionTotal';
 import { useViewBack } from './useViewBack';
@@ -100,7 +100,7 @@ export function SelectionView({ inventory, selectedIds, onChange, onExport, onCl
           <ChoiceRow
             title={row.name}
             subtitle={row.subtitle}
-            value={formatByteSize(row.byteSize)}
+            value={formatByteSizeRoundedUp(row.byteSize)}
             isChecked={selectedIds.has(row.id)}
             onChange={isSelected => setSelected([row], isSelected)}
             style={styles.row}

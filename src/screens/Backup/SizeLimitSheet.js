@@ -4,7 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { planSplitExport } from '../../domain/backup/planExport';
-import { formatByteSize } from '../../i18n/format';
+import { formatByteSizeRoundedUp } from '../../i18n/formatByteSizeRoundedUp';
 import { getBackupErrorMessage } from '../../i18n/getBackupErrorMessage';
 
 /** Says that a complete backup is over the size limit, and offers the two ways under it. */
@@ -23,7 +23,9 @@ export function SizeLimitSheet({ inventory, onExport, onChooseHorses, onClose })
   return (
     <Sheet
       title={t('backup.overview.tooLargeTitle')}
-      message={t('errors.backupExportTooLarge', { byteSize: formatByteSize(inventory.byteSize) })}
+      message={t('errors.backupExportTooLarge', {
+        byteSize: formatByteSizeRoundedUp(inventory.byteSize),
+      })}
       onClose={onClose}
       footer={
         <>

@@ -4,7 +4,7 @@ import { Row, Stack } from '../../components/Stack';
 import { Stat } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { MAX_BACKUP_BYTE_SIZE } from '../../domain/backup/backupFormat';
-import { formatByteSize } from '../../i18n/format';
+import { formatByteSizeRoundedUp } from '../../i18n/formatByteSizeRoundedUp';
 import { createThemedStyles, getSeriesStyle } from '../../theme';
 
 /** In the order of the chart series whose colours they take. */
@@ -19,7 +19,7 @@ export function SizeMeter({ inventory }) {
   const { byteSize, byteSizesByKind } = inventory;
   const isOverLimit = byteSize > MAX_BACKUP_BYTE_SIZE;
   const scaleByteSize = Math.max(byteSize, MAX_BACKUP_BYTE_SIZE);
-  const limit = formatByteSize(MAX_BACKUP_BYTE_SIZE);
+  const limit = formatByteSizeRoundedUp(MAX_BACKUP_BYTE_SIZE);
   const shares = SHARE_NAMES.map((name, index) => ({
     name,
     byteSize: byteSizesByKind[name],
@@ -30,7 +30,7 @@ export function SizeMeter({ inventory }) {
     <Stack gap="md" style={styles.meter}>
       <Stat
         label={t('backup.overview.estimatedSize')}
-        value={formatByteSize(byteSize)}
+        value={formatByteSizeRoundedUp(byteSize)}
         variant="display"
       />
       <Stack>
@@ -59,7 +59,7 @@ export function SizeMeter({ inventory }) {
             <Text variant="caption" color="textSecondary">
               {t('backup.overview.share', {
                 name: t(`backup.overview.shares.${name}`),
-                size: formatByteSize(share.byteSize),
+                size: formatByteSizeRoundedUp(share.byteSize),
               })}
             </Text>
           </Row>
