@@ -1,35 +1,46 @@
 import { transformAsync } from '@babel/core';
+import { transformWithOxc } from 'vite';
 
-/** Libraries that publish JSX or uncompiled worklets. */
-const SOURCE_LIBRARY_PATTERN =
+/** Libraries that publish uncompiled worklets. */
+const WORKLET_LIBRARY_PATTERN =
   /node_modules\/(react-native-(reanimated|worklets|gesture-handler|keyboard-controller)|@shopify\/react-native-skia)\//;
 
-function needsBabel(filePath) {
-  const isLibrary = filePath.includes('/node_modules/');
-  return filePath.endsWith('.js') && (!isLibrary || SOURCE_LIBRARY_PATTERN.test(filePath));
+/** Matches a worklet directive, or a call whose callbacks become worklets without one. */
+const WORKLET_SOURCE_PATTERN =
+  /['"]worklet['"]|[rR]eanimated|useAnimated|useDerived|Gesture|worklets/;
+
+async function compileWorklets(source, filePath, isLibrary) {
+  const { code, map } = await transformAsync(source, {
+    filename: filePath,
+    babelrc: false,
+    configFile: false,
+    compact: false,
+    sourceMaps: !isLibrary,
+    plugins: [
+      ['@babel/plugin-transform-react-jsx', { runtime: 'automatic' }],
+      ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+    ],
+  });
+  return { code, map };
 }
 
-/** Compiles JSX in `.js` files, and worklets, as Metro does for the phone. */
+/**
+ * Compiles JSX in `.js` files, and worklets, as Metro does for the phone. Babel is slow, so it sees
+ * only the files that can hold a worklet.
+ */
 export function createBabelPlugin() {
   return {
     name: 'react-native-babel',
     enforce: 'pre',
-    async transform(source, filePath) {
-      if (!needsBabel(filePath)) {
+    transform(source, filePath) {
+      const isLibrary = filePath.includes('/node_modules/');
+      if (!filePath.endsWith('.js') || (isLibrary && !WORKLET_LIBRARY_PATTERN.test(filePath))) {
         return null;
       }
-      const { code, map } = await transformAsync(source, {
-        filename: filePath,
-        babelrc: false,
-        configFile: false,
-        compact: false,
-        sourceMaps: !filePath.includes('/node_modules/'),
-        plugins: [
-          ['@babel/plugin-transform-react-jsx', { runtime: 'automatic' }],
-          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
-        ],
-      });
-      return { code, map };
+      if (WORKLET_SOURCE_PATTERN.test(source) || filePath.includes('react-native-reanimated/')) {
+        return compileWorklets(source, filePath, isLibrary);
+      }
+      return isLibrary ? null : transformWithOxc(source, filePath, { lang: 'jsx' });
     },
   };
 }
