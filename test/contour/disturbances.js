@@ -194,6 +194,18 @@ export function drawSecondCurve({ image, random, curve, pen }) {
   drawStroke(image, points, random.getBoolean(0.4) ? pen : createPen(random));
 }
 
+/** Draws over parts of the curve again, with strokes that drift off it towards their ends. */
+export function drawRetracedSections({ image, random, curve, pen }) {
+  for (let count = 0; count < 3; count++) {
+    const startIndex = random.getInteger(0, curve.length - 100);
+    const drift = random.getNumber(-10, 10);
+    const points = curve
+      .slice(startIndex, startIndex + 100)
+      .map(({ x, y }, index) => ({ x, y: y + drift * (index / 50 - 1) ** 2 }));
+    drawStroke(image, points, pen);
+  }
+}
+
 export function drawVignette(sheet) {
   const { image, random } = sheet;
   const center = getRandomPoint(sheet);

@@ -70,7 +70,7 @@ export function generateSheet(seedText, options = {}) {
   const mmPerPixel = SHEET_LENGTH_MM / longerSidePx;
   const angle = random.getElement(angles) + random.getNumber(-0.1, 0.1);
   const frame = frameShape(rotatePoints(createShape(random), angle), random, longerSidePx);
-  const curve = addTremor(frame.points, random, random.getNumber(0, 0.9));
+  const curve = addTremor(frame.points, random, random.getNumber(0, options.maxTremorPx ?? 0.9));
   const pen = createPen(random, penTypes);
   const image =
     options.createPaper?.(frame.width, frame.height, random) ??

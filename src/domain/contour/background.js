@@ -7,7 +7,7 @@ const DIRECTION_COUNT = 36;
 /** A direction is ruled if most scan lines cross at least this many lines that run in it. */
 const MIN_RULING_LINE_COUNT = 6;
 const RULING_MARGIN = 1.25;
-const NOISE_MARGIN = 2;
+const NOISE_MARGIN = 1.7;
 
 function getDirectionIndex(heading) {
   const index = Math.round((heading / Math.PI) * DIRECTION_COUNT) % DIRECTION_COUNT;

@@ -17,7 +17,7 @@ const BEAM_WIDTH = 5;
 const ROW_COUNT = 5;
 const MAX_SEARCH_RADIUS_PX = 10;
 const MIN_NOISE_RATIO = 0.7;
-const CONTRAST_ADAPTATION_RATE = 0.08;
+const CONTRAST_ADAPTATION_RATE = 0.06;
 
 /** A hypothesis ends this far below the best score; less while the line is still unconfirmed. */
 const MAX_SCORE_DROP = 16;

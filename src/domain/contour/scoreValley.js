@@ -5,7 +5,7 @@ import { clamp } from './statistics';
 
 /** A step without a valley crosses either bare paper or other ink, which may hide the line. */
 const BARE_GAP_SCORE = -1;
-const HIDDEN_GAP_SCORE = -0.4;
+const HIDDEN_GAP_SCORE = -0.25;
 
 const MAX_EVIDENCE = 2;
 const EVIDENCE_PER_LOG_RATIO = 3;
@@ -16,7 +16,7 @@ const RULING_EVIDENCE = -0.15;
 /** Pen pressure may change the contrast by this log ratio at no cost. */
 const CONTRAST_TOLERANCE = 0.25;
 const FAINTER_COST = 2.5;
-const DARKER_COST = 1.5;
+const DARKER_COST = 2.5;
 const MAX_CONTRAST_COST = 3;
 
 /** Variance in px² of the predicted offset along an unbroken, gently curved line. */
