@@ -8,36 +8,43 @@ GlobalWorkerOptions.workerSrc = workerUrl;
 const RENDER_SCALE = 2;
 const PAGE_GAP = 10;
 
-function PdfPage({ page }) {
-  const canvasRef = useRef(null);
+// An image element scales down more smoothly than a canvas does.
+async function renderPageToUri(page) {
   const viewport = page.getViewport({ scale: RENDER_SCALE });
+  const canvas = document.createElement('canvas');
+  Object.assign(canvas, { width: viewport.width, height: viewport.height });
+  const canvasContext = canvas.getContext('2d', { willReadFrequently: true });
+  await page.render({ canvasContext, viewport }).promise;
+  return canvas.toDataURL();
+}
+
+function PdfPage({ page }) {
+  const containerRef = useRef(null);
+  const [imageUri, setImageUri] = useState(null);
+  const { width, height } = page.getViewport({ scale: 1 });
 
   // Draws the page when it first scrolls into view, as the phone's viewer does.
   useEffect(() => {
-    const canvas = canvasRef.current;
     const observer = new IntersectionObserver(async entries => {
       if (entries.some(entry => entry.isIntersecting)) {
         observer.disconnect();
-        const canvasContext = canvas.getContext('2d');
-        await page.render({ canvasContext, viewport: page.getViewport({ scale: RENDER_SCALE }) })
-          .promise;
-        canvas.setAttribute('aria-busy', 'false');
+        setImageUri(await renderPageToUri(page));
       }
     });
-    observer.observe(canvas);
+    observer.observe(containerRef.current);
     return () => observer.disconnect();
   }, [page]);
 
   return (
-    <canvas
-      ref={canvasRef}
+    <div
+      ref={containerRef}
       role="img"
       aria-label={`PDF page ${page.pageNumber}`}
-      aria-busy="true"
-      width={viewport.width}
-      height={viewport.height}
-      style={{ display: 'block', width: '100%', marginBottom: PAGE_GAP, background: 'white' }}
-    />
+      aria-busy={imageUri === null}
+      style={{ aspectRatio: width / height, marginBottom: PAGE_GAP, background: 'white' }}
+    >
+      {imageUri ? <img src={imageUri} alt="" style={{ display: 'block', width: '100%' }} /> : null}
+    </div>
   );
 }
 

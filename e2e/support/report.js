@@ -1,9 +1,9 @@
 import { getButton, openApp, openHorse, pressButton } from './app';
 import { expect } from './test';
 
-export async function openReportBuilder(page, query = '', horseName = 'Bramble') {
+export async function openReportBuilder(page, query = '') {
   await openApp(page, `?data=sample${query}`);
-  await openHorse(page, horseName);
+  await openHorse(page, 'Bramble');
   await pressButton(page, 'Report');
 }
 

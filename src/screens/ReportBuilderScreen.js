@@ -1,8 +1,5 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
-import { PendingScreen, Screen } from '../components/Screen';
+import { PendingScreen } from '../components/Screen';
 import { useHorseComparisons } from '../data/hooks/comparisons';
 import { useHorse } from '../data/hooks/horses';
 import { usePreference } from '../data/hooks/settings';
@@ -18,26 +15,9 @@ export function ReportBuilderScreen({ route, navigation }) {
   const comparisonsQuery = useHorseComparisons(horseId);
   const paperQuery = usePreference(PAPER_PREFERENCE_KEY);
   const queries = [horseQuery, visitsQuery, comparisonsQuery, paperQuery];
-  const title = t('reportBuilder.title');
 
   if (!horseQuery.data || queries.some(query => query.data === undefined)) {
-    return <PendingScreen queries={queries} title={title} />;
-  }
-  if (visitsQuery.data.length === 0) {
-    return (
-      <Screen title={title} subtitle={horseQuery.data.name}>
-        <EmptyState
-          icon={FileText}
-          title={t('reportBuilder.noVisitsTitle')}
-          message={t('reportBuilder.noVisitsMessage')}
-        >
-          <Button
-            label={t('reportBuilder.newVisit')}
-            onPress={() => navigation.replace('VisitForm', { horseId })}
-          />
-        </EmptyState>
-      </Screen>
-    );
+    return <PendingScreen queries={queries} title={t('reportBuilder.title')} />;
   }
   return (
     <ReportForm

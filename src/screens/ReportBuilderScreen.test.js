@@ -86,5 +86,5 @@ test('a long list of visits is collapsed until it is expanded', async () => {
 
 test('a horse without visits has nothing to report', async () => {
   await renderBuilder();
-  expect(await screen.findByText('Nothing to report yet')).toBeOnTheScreen();
+  expect(await screen.findByText(/Visits that you record/)).toBeOnTheScreen();
 });

@@ -8,9 +8,8 @@ import { useHorse } from '../data/hooks/horses';
 import { useReportPdf } from '../data/hooks/reportPdf';
 import { useDeleteReport, useReport } from '../data/hooks/reports';
 import { joinDetails } from '../i18n/format';
-import { ReportActions } from './ReportPreview/ReportActions';
-import { ReportPages } from './ReportPreview/ReportPages';
 import { ReportProgress } from './ReportPreview/ReportProgress';
+import { ReportViewer } from './ReportPreview/ReportViewer';
 
 export function ReportPreviewScreen({ route, navigation }) {
   const { reportId } = route.params;
@@ -37,11 +36,7 @@ export function ReportPreviewScreen({ route, navigation }) {
     actions: <IconButton icon={Trash} label={t('reportPreview.delete')} onPress={handleDelete} />,
   };
   if (query.data) {
-    return (
-      <Screen {...screenProps} isScrollable={false} footer={<ReportActions file={query.data} />}>
-        <ReportPages file={query.data} />
-      </Screen>
-    );
+    return <ReportViewer file={query.data} {...screenProps} />;
   }
   return (
     <Screen {...screenProps}>

@@ -2,7 +2,7 @@ import { AppError } from '../../domain/AppError';
 import { createId } from '../../domain/createId';
 import { getDerivedImagePath } from '../media/derivedImages';
 
-export const MAX_REPORT_PHOTO_COUNT = 200;
+const MAX_REPORT_PHOTO_COUNT = 200;
 // Keeps a report small enough to email, and its HTML under the 20 MiB that Android's WebView loads.
 const TOTAL_PHOTO_BYTES = 6000000;
 const REDUCED_SIDES_PX = [1000, 700, 500, 350, 250];

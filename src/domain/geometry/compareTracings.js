@@ -4,7 +4,7 @@ import { toAlignedFrame } from './frames';
 import { getLocationKey } from './locations';
 import { sampleContour, TOLERANCE_MM } from './sampleContour';
 
-export const MIN_SHARED_SPAN_MM = 20;
+const MIN_SHARED_SPAN_MM = 20;
 // Bounds the sample arrays. A 20,000 px photo at the coarsest valid scale stays within it.
 const MAX_SHARED_SPAN_MM = 2000000;
 

@@ -1,4 +1,4 @@
-export { applyTransform, fitBounds, getBounds } from './bounds';
+export { fitBounds, getBounds } from './bounds';
 export {
   getMmPerPx,
   getTracingState,
@@ -9,11 +9,11 @@ export {
   MIN_SCALE_DISTANCE_PX,
   MIN_SCALE_LENGTH_MM,
 } from './calibration';
-export { compareTracings, getGapAtX, getPeakPair } from './compareTracings';
-export { getDistinctMethods, isEditedSinceSaved, orderByBaseline } from './comparisonRecords';
+export { compareTracings, getPeakPair } from './compareTracings';
+export { getDistinctMethods, isEditedSinceSaved } from './comparisonRecords';
 export { formatChangeMm, formatMm } from './formatMm';
 export { toAlignedFrame, toUprightFrame } from './frames';
-export { getDisplayContours, getGapMarker, layoutContours } from './layoutContours';
+export { getGapMarker, layoutContours } from './layoutContours';
 export { getLocationKey, isNamedLocation } from './locations';
 export { toSvgPath } from './svgPaths';
 export { getWidthRows, measureWidths } from './widths';

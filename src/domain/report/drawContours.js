@@ -10,7 +10,7 @@ const PEAK_RADIUS = 6;
 
 export const SINGLE_CONTOUR_STROKE = { color: printColors.accent, width: 1.4 };
 export const MIDLINE_STROKE = { color: printColors.guide, width: 0.5, dash: '2 2' };
-export const GRID_STROKE = { color: printColors.grid, width: 0.5 };
+const GRID_STROKE = { color: printColors.grid, width: 0.5 };
 
 /** Returns the stroke of a comparison's tracing at `index`. Index 0 is the baseline. */
 export function getComparisonStroke(index) {

@@ -22,7 +22,7 @@ const STYLES = {
   strongCaption: { font: SEMI_BOLD, size: 8.5, lineHeight: 12, color: text },
   overline: { font: SEMI_BOLD, size: 8, lineHeight: 12, color: accent, letterSpacing: 0.6 },
   label: { font: SEMI_BOLD, size: 8, lineHeight: 12, color: secondaryText, letterSpacing: 0.6 },
-  footer: { font: REGULAR, size: 7.5, lineHeight: 10, color: secondaryText },
+  footer: { font: REGULAR, size: 8, lineHeight: 10, color: secondaryText },
 };
 
 /** Each style's `name` is also its CSS class. */

@@ -4,8 +4,8 @@ const ELLIPSIS = '…';
 const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 // No-break spaces are not separators.
 const WORD_SEPARATOR = /[ \p{Cc}]+/u;
-// A character with its combining marks and zero-width joins, which a line break must not split.
-const CLUSTER = /[^](?:\p{M}|\u200d[^])*/gu;
+// A character with its combining marks, skin tone and zero-width joins. No break may split it.
+const CLUSTER = /[^](?:[\p{M}\p{Emoji_Modifier}]|\u200d[^])*/gu;
 
 function wrapParagraph(paragraph, maxWidth, getWidth) {
   const spaceWidth = getWidth(' ');

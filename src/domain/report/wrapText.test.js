@@ -18,6 +18,7 @@ test('breaks inside a word that is wider than a line', () => {
 
 test.each([
   ['a combining mark', 'e\u0301'],
+  ['an emoji with a skin tone', '👍🏽'],
   ['a joined emoji', '👩\u200d🌾'],
 ])('does not break inside %s', (_, cluster) => {
   expect(wrap(`123456789${cluster}`)).toEqual(['123456789', cluster]);

@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { getDistinctMethods } from '../../domain/geometry';
 import { formatDate } from '../../i18n/format';
 
 /** Says why the tracings cannot be measured, and opens each one that needs work. */
@@ -35,7 +36,7 @@ export function VisualOnlyBanner({ tracings, reasons }) {
 
 export function MethodsBanner({ tracings }) {
   const { t } = useTranslation();
-  const methods = [...new Set(tracings.map(tracing => tracing.method).filter(Boolean))];
+  const methods = getDistinctMethods(tracings);
   const methodNames = methods.map(method => t(`methods.${method}`)).join(', ');
   return methods.length > 1 ? (
     <Banner message={t('geometry.differentMethods', { methods: methodNames })} />

@@ -52,12 +52,13 @@ export function ReportForm({ onEditLetterhead, ...formProps }) {
   return (
     <Screen isWide title={t('reportBuilder.title')} subtitle={horse.name} footer={footer}>
       <Columns>
-        <Stack gap="xs">
+        <Stack>
           <SelectionSection
             title={t('reportBuilder.visits')}
             items={visits.map(visit => toVisitItem(t, visit))}
             selectedIds={values.visitIds}
             onChange={ids => setValue('visitIds', ids)}
+            emptyMessage={t('reportBuilder.noVisits')}
           />
           <SelectionSection
             title={t('reportBuilder.comparisons')}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -21,7 +22,7 @@ export function ReportOptions({ values, setValue, onEditLetterhead }) {
   const { t } = useTranslation();
   const fitterName = useFitterProfile().data?.name;
   return (
-    <Stack gap="lg" style={{ paddingTop: spacing.md }}>
+    <Stack gap="lg" style={styles.container}>
       <Section title={t('reportBuilder.paper')}>
         <SegmentedControl
           label={t('reportBuilder.paper')}
@@ -42,7 +43,7 @@ export function ReportOptions({ values, setValue, onEditLetterhead }) {
             />
           ))}
         </CardList>
-        <Text variant="caption" color="textSecondary" style={{ paddingHorizontal: spacing.xs }}>
+        <Text variant="caption" color="textSecondary" style={styles.note}>
           {t('reportBuilder.privacyNote')}
         </Text>
       </Section>
@@ -60,3 +61,9 @@ export function ReportOptions({ values, setValue, onEditLetterhead }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // Level with the heading of the column beside it.
+  container: { paddingTop: spacing.lg },
+  note: { paddingHorizontal: spacing.xs },
+});

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card, CardList } from '../../components/Card';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { SectionLabel } from '../../components/Section';
-import { Row, Stack } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { sizes } from '../../theme';
 
 const COLLAPSED_ITEM_COUNT = 5;
 
@@ -27,7 +28,7 @@ export function SelectionSection({ title, items, selectedIds, onChange, emptyMes
   }
 
   return (
-    <Stack>
+    <View>
       <Row isWrapping style={styles.header}>
         <SectionLabel title={title} />
         {items.length > 1 ? (
@@ -37,7 +38,6 @@ export function SelectionSection({ title, items, selectedIds, onChange, emptyMes
             label={t(`reportBuilder.${bulkAction}`)}
             aria-label={t(`reportBuilder.${bulkAction}Of`, { section: title })}
             onPress={() => onChange(isAllSelected ? [] : itemIds)}
-            style={styles.bulkButton}
           />
         ) : null}
       </Row>
@@ -68,12 +68,10 @@ export function SelectionSection({ title, items, selectedIds, onChange, emptyMes
           ) : null}
         </CardList>
       )}
-    </Stack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { justifyContent: 'space-between', paddingTop: 12 },
-  // Keeps the 48 pt target from making the heading taller than those of other sections.
-  bulkButton: { marginVertical: -12 },
+  header: { justifyContent: 'space-between', minHeight: sizes.touchTarget },
 });

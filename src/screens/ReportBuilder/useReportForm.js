@@ -11,9 +11,9 @@ function getDefaultValues({ visits, comparisons, paper }) {
   const [latestVisit] = visits;
   return {
     paper,
-    visitIds: [latestVisit.id],
+    visitIds: latestVisit ? [latestVisit.id] : [],
     comparisonIds: comparisons
-      .filter(comparison => comparison.visitDates.includes(latestVisit.visitDate))
+      .filter(comparison => comparison.visitDates.includes(latestVisit?.visitDate))
       .map(comparison => comparison.id),
     includePhotos: true,
     includeNotes: true,
@@ -23,7 +23,7 @@ function getDefaultValues({ visits, comparisons, paper }) {
 }
 
 /**
- * Holds the builder's choices. `visits` is newest first and not empty. Submitting again updates the
+ * Holds the builder's choices. `visits` is newest first. Submitting again updates the
  * same Report, so trying out options leaves one saved report.
  */
 export function useReportForm({ horse, visits, comparisons, lastPaper, onSaved }) {

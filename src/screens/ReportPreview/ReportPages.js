@@ -20,15 +20,9 @@ export function ReportPages({ file }) {
   const [pageNumber, setPageNumber] = useState(1);
   const [zoomIndex, setZoomIndex] = useState(0);
   const [viewerError, setViewerError] = useState(null);
-  const { path, fileName, pageCount, skippedPhotoCount } = file;
+  const { path, fileName, pageCount } = file;
   return (
     <Stack style={styles.container}>
-      {skippedPhotoCount > 0 ? (
-        <Banner
-          tone="warning"
-          message={t('reportPreview.skippedPhotos', { count: skippedPhotoCount })}
-        />
-      ) : null}
       {viewerError ? <Banner tone="danger" message={t('reportPreview.viewerFailed')} /> : null}
       <View role="document" aria-label={fileName} style={styles.frame}>
         <PdfView
@@ -69,8 +63,8 @@ export function ReportPages({ file }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  container: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  container: { flex: 1 },
   frame: {
     flex: 1,
     overflow: 'hidden',

@@ -1,5 +1,11 @@
 import { printColors } from '../../../theme/printColors';
-import { compareTracings, formatChangeMm, formatMm, getWidthRows } from '../../geometry';
+import {
+  compareTracings,
+  formatChangeMm,
+  formatMm,
+  getDistinctMethods,
+  getWidthRows,
+} from '../../geometry';
 import { drawRect, drawText } from '../svg';
 import { createTableBlocks } from '../tableBlocks';
 import {
@@ -89,7 +95,7 @@ function createMetricBlocks(context, tracings, result) {
 }
 
 function getCaveat(t, tracings) {
-  const methods = [...new Set(tracings.map(tracing => tracing.method).filter(Boolean))];
+  const methods = getDistinctMethods(tracings);
   const methodNames = methods.map(method => t(`methods.${method}`)).join(', ');
   const methodNote =
     methods.length > 1 ? t('geometry.differentMethods', { methods: methodNames }) : '';
