@@ -17,7 +17,6 @@ function useGravitySamples(onSample) {
         scheduleOnRN(onSample, { x, y, z });
       }
     },
-    [sensor, onSample],
   );
 }
 
