@@ -60,8 +60,12 @@ describe.each(NAMES)('%s', name => {
     expect(mesh.triangleCount).toBeLessThanOrEqual(MAX_TRIANGLE_COUNT);
   });
 
-  test.each([0, 1])('fits a phone viewport at explode %d', explode => {
-    const viewport = { width: 390, height: 440 };
+  test.each([
+    [0, { width: 390, height: 440 }],
+    [1, { width: 390, height: 440 }],
+    [0, { width: 320, height: 200 }],
+    [1, { width: 320, height: 200 }],
+  ])('at explode %d fits the viewport %j', (explode, viewport) => {
     const { positions } = buildMeshFrame(mesh, { ...DEFAULT_ORBIT, explode, viewport });
     const isOutside = ({ x, y }) => x < 0 || x > viewport.width || y < 0 || y > viewport.height;
     expect(positions.filter(isOutside)).toEqual([]);

@@ -50,14 +50,14 @@ export function MeshViewer({ camera, accessibilityLabel, style, children, ...can
         </View>
         <View style={styles.zoomButtons}>
           <IconButton
-            icon={Minus}
-            label={t('meshViewer.zoomOut')}
-            onPress={() => camera.zoomBy(1 / ZOOM_STEP)}
-          />
-          <IconButton
             icon={Plus}
             label={t('meshViewer.zoomIn')}
             onPress={() => camera.zoomBy(ZOOM_STEP)}
+          />
+          <IconButton
+            icon={Minus}
+            label={t('meshViewer.zoomOut')}
+            onPress={() => camera.zoomBy(1 / ZOOM_STEP)}
           />
         </View>
         {children}
@@ -72,7 +72,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: spacing.xs,
     right: spacing.lg,
-    flexDirection: 'row',
     gap: spacing.sm,
   },
 });

@@ -3,6 +3,8 @@ import { addScaledVector, getDotProduct, lerpVectors, subtractVectors } from './
 /** Distance from the eye to the target, in bounding radii. Zoom changes only the focal length. */
 const EYE_DISTANCE_RADII = 5;
 const VIEWPORT_FILL = 0.9;
+/** Leaves room for perspective, which enlarges the near side of a pitched mesh. */
+const HEIGHT_MARGIN = 1.2;
 
 /**
  * Returns the perspective camera that fits `mesh` in a `{width, height}` viewport at zoom 1.
@@ -21,7 +23,7 @@ export function createView(mesh, orbit, explode, viewport) {
   const cosPitch = Math.cos(orbit.pitch);
   const back = [sinYaw * cosPitch, sinPitch, cosYaw * cosPitch];
 
-  const projectedHalfHeight = Math.hypot(halfSize[1] * 1.1, horizontalRadius * sinPitch);
+  const projectedHalfHeight = Math.hypot(halfSize[1] * HEIGHT_MARGIN, horizontalRadius * sinPitch);
   const fitScale =
     (VIEWPORT_FILL / 2) *
     Math.min(viewport.width / horizontalRadius, viewport.height / projectedHalfHeight);
