@@ -80,8 +80,9 @@ export const smoothBack = mirrorField(
 export const MUSCLE_STROKES = {
   jugularGroove: { path: [[-0.76, 1.79], [-0.65, 1.665], [-0.54, 1.5], [-0.43, 1.3]], width: 0.022, height: -0.011 },
   neckMuscle: { path: [[-0.76, 1.92], [-0.6, 1.73], [-0.47, 1.53], [-0.37, 1.3]], width: 0.045, height: 0.009 },
-  frontOfShoulder: { path: [[-0.12, 1.63], [-0.26, 1.52], [-0.36, 1.38], [-0.43, 1.24]], width: 0.04, height: -0.007 },
+  frontOfShoulder: { path: [[-0.12, 1.63], [-0.26, 1.52], [-0.36, 1.38], [-0.43, 1.24]], width: 0.035, height: -0.01 },
   shoulderHollow: { path: [[-0.1, 1.42], [-0.2, 1.27], [-0.27, 1.15], [-0.3, 1.03]], width: 0.04, height: -0.007 },
+  behindShoulder: { path: [[0.0, 1.5], [0.035, 1.34], [0.04, 1.18], [0.01, 1.02]], width: 0.035, height: -0.007 },
   aboveForearm: { path: [[-0.33, 1.05], [-0.22, 1.0], [-0.12, 0.985], [-0.01, 1.0]], width: 0.028, height: -0.006 },
   forearmGroove: { path: [[-0.14, 0.96], [-0.15, 0.84], [-0.16, 0.7], [-0.165, 0.55]], width: 0.014, height: -0.005 },
   flank: { path: [[0.66, 1.47], [0.69, 1.36], [0.71, 1.22], [0.7, 1.05]], width: 0.05, height: -0.016 },

@@ -17,24 +17,24 @@ const GRID = {
   getNormalStep: ([x]) => lerp(0.007, 0.022, smoothstep(-0.85, -0.65, x)),
 };
 
-const body = embossField(
-  addFields(
-    torso,
-    Object.values(legs).map(leg => [leg.field, 0.035]),
-  ),
-  Object.values(MUSCLE_STROKES),
+const plainBody = addFields(
+  torso,
+  Object.values(legs).map(leg => [leg.field, 0.035]),
 );
-const skin = addFields(body, [[boundField(head, [-1.35, 1.4], [-0.7, 2.2]), 0.025]]);
+const body = embossField(plainBody, Object.values(MUSCLE_STROKES));
+const skin = addFields(body, [[boundField(head, [-1.35, 1.4], [-0.7, 2.2]), 0.016]]);
 const hair = addFields(boundField(mane, [-0.95, 1.55], [0, 2.1]), [
   [boundField(forelock, [-1.05, 1.85], [-0.8, 2.1]), 0.01],
   [boundField(tail, [1.05, 0.5], [1.5, 1.6]), 0.01],
 ]);
 
-/** A bay's markings: black lower legs, and a coat that darkens along the topline. */
+/** A bay's markings: black lower legs, and a coat that darkens along the topline and between muscles. */
 function getCoatShade({ position, normal }) {
   const legShade = 0.08 + 0.92 * smoothstep(0.48, 0.95, position[1]);
   const toplineShade = 1 - 0.35 * smoothstep(0.4, 1, normal[1]);
-  return legShade * toplineShade * getHeadShade(...position);
+  const grooveDepth = body(...position) - plainBody(...position);
+  const grooveShade = 1 - 0.24 * smoothstep(0, 0.014, grooveDepth);
+  return legShade * toplineShade * grooveShade * getHeadShade(...position);
 }
 
 /** Enlarges the head for the simplifier, since a viewer judges it more closely than the body. */

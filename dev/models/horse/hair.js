@@ -18,9 +18,10 @@ export function mane(x, y, z) {
   const lockPhase = (x - 0.25 * y) * 85;
   const lock = 0.65 * Math.sin(lockPhase) + 0.35 * Math.sin(lockPhase * 0.43 + 1);
   const fullness = smoothstep(0.0, -0.3, x) * smoothstep(-0.95, -0.72, x);
-  const length = 0.022 + smoothstep(-0.03, 0.02, z) * fullness * (MANE_LENGTH + 0.018 * lock);
+  const length = 0.022 + smoothstep(-0.03, 0.02, z) * fullness * (MANE_LENGTH + 0.012 * lock);
   const crestDistance = crestLine(x, y, 0);
-  const thickness = 0.02 - 0.05 * crestDistance + 0.004 * lock * smoothstep(0, 0.06, crestDistance);
+  const thickness =
+    0.02 - 0.05 * crestDistance + 0.0055 * lock * smoothstep(0, 0.06, crestDistance);
   return blendIntersection(neck(x, y, z) - thickness, crestDistance - length, 0.012);
 }
 

@@ -38,7 +38,7 @@ const skull = createLoft([
   [0.61, 0.125, 0.61, 0.042, 0.044, 0],
 ]);
 
-const jowl = createEllipsoid([0.215, 0.175, 0.05], [0.13, 0.105, 0.042]);
+const jowl = createEllipsoid([0.215, 0.175, 0.053], [0.135, 0.105, 0.043]);
 const brow = createEllipsoid([0.172, 0.04, 0.074], [0.042, 0.028, 0.032], -0.2);
 const eyelids = createEllipsoid([0.198, 0.066, 0.082], [0.038, 0.028, 0.022], -0.5);
 const eyeball = createEllipsoid([0.2, 0.066, 0.092], [0.029, 0.019, 0.019], -0.5);
