@@ -23,6 +23,7 @@ export function AssistSheet({ image, viewport, points, onApply, onClose }) {
   const [state, dispatch] = useReducer(reduceAssist, INITIAL_ASSIST_STATE);
   useContourSearch(state.search, image, viewport.imageSize, dispatch);
 
+  const hasContour = points.length > 0;
   const applySuggestion = mode =>
     onApply(simplifyStroke(trimPoints(state.suggestion, state.trim), SIMPLIFICATION_SCALE), mode);
   return (
@@ -51,13 +52,13 @@ export function AssistSheet({ image, viewport, points, onApply, onClose }) {
         <AssistFooter
           state={state}
           dispatch={dispatch}
-          hasContour={points.length > 0}
+          hasContour={hasContour}
           onApply={applySuggestion}
           onDiscard={onClose}
         />
       }
     >
-      <AssistTools state={state} dispatch={dispatch} />
+      <AssistTools state={state} dispatch={dispatch} hasContour={hasContour} />
     </ToolScreen>
   );
 }

@@ -1,7 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pointer from 'lucide-react-native/icons/pointer';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Spline from 'lucide-react-native/icons/spline';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../../components/Banner';
@@ -10,24 +12,33 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { STAGE_NAMES } from '../../../domain/contour/detectContour';
-import { createThemedStyles } from '../../../theme';
+import { createThemedStyles, useIsExpanded } from '../../../theme';
 import { TrimSliders } from './TrimSliders';
 
 /** The height of the tallest state, so that the photo stays still during a search. */
 export const COMPACT_TOOLS_HEIGHT = 164;
 
-export function AssistTools({ state, dispatch }) {
+export function AssistTools({ state, dispatch, hasContour }) {
   const { t } = useTranslation();
+  const isExpanded = useIsExpanded();
   const { search, stageName, outcome, suggestion, trim } = state;
   if (search) {
     return <SearchProgress stageName={stageName ?? STAGE_NAMES[0]} />;
   }
   if (suggestion) {
     return (
-      <Stack gap="xs">
-        <Tip icon={CircleCheck} name={outcome === 'notFound' ? 'missed' : 'found'} />
-        <TrimSliders suggestion={suggestion} trim={trim} dispatch={dispatch} />
-      </Stack>
+      <>
+        <Stack gap="xs">
+          {outcome === 'notFound' ? (
+            <Tip icon={Pointer} name="missed" />
+          ) : (
+            <Tip icon={CircleCheck} name="found" />
+          )}
+          <TrimSliders suggestion={suggestion} trim={trim} dispatch={dispatch} />
+        </Stack>
+        {isExpanded ? <Tip icon={ZoomIn} name="review" /> : null}
+        {isExpanded && hasContour ? <Tip icon={Spline} name="modes" /> : null}
+      </>
     );
   }
   if (outcome === 'notFound' || outcome === 'failed') {

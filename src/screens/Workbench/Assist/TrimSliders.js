@@ -20,6 +20,7 @@ export function TrimSliders({ suggestion, trim, dispatch }) {
         onValueChange={value => moveEnd('start', value)}
       />
       <TrimSlider
+        inverted
         side={endSide}
         value={1 - trim.end}
         upperLimit={1 - trim.start - MIN_KEPT_FRACTION}
