@@ -79,6 +79,11 @@ describe('a model over the budget', () => {
   });
 });
 
+test('a large triangle is split within the budget', async () => {
+  const [part] = await readPrims(createMeshPrim(TRIANGLE), 100);
+  expect(part.indices).toHaveLength(64 * 3);
+});
+
 test('a mirrored mesh still faces outwards', async () => {
   const attributes = `float3 xformOp:scale = (-1, 1, 1)
     uniform token[] xformOpOrder = ["xformOp:scale"]`;
@@ -92,7 +97,7 @@ test('the two sides of a flat sheet keep opposite normals', async () => {
     [3, 5, 4],
   ];
   const points = [...TRIANGLE.points, ...TRIANGLE.points];
-  const [part] = await readPrims(createMeshPrim({ points, faces }));
+  const [part] = await readPrims(createMeshPrim({ points, faces }), 2);
   expect([...getAxisValues(part.normals, 2)]).toEqual([1, 1, 1, -1, -1, -1]);
 });
 

@@ -59,19 +59,39 @@ function getNormalDirection(normals, offset) {
   return z > 0 ? 4 : 5;
 }
 
-/** True if the triangle at `offset` is clockwise about its normal, as after a mirror transform. */
-function isClockwise(positions, normals, offset) {
-  const firstX = positions[offset + 3] - positions[offset];
-  const firstY = positions[offset + 4] - positions[offset + 1];
-  const firstZ = positions[offset + 5] - positions[offset + 2];
-  const secondX = positions[offset + 6] - positions[offset];
-  const secondY = positions[offset + 7] - positions[offset + 1];
-  const secondZ = positions[offset + 8] - positions[offset + 2];
+/** True if the corners `{x, y, z}` run clockwise about the normal at `offset`. */
+function isClockwise([first, second, third], normals, offset) {
+  const edge = { x: second.x - first.x, y: second.y - first.y, z: second.z - first.z };
+  const nextEdge = { x: third.x - first.x, y: third.y - first.y, z: third.z - first.z };
   return (
-    (firstY * secondZ - firstZ * secondY) * normals[offset] +
-      (firstZ * secondX - firstX * secondZ) * normals[offset + 1] +
-      (firstX * secondY - firstY * secondX) * normals[offset + 2] <
+    (edge.y * nextEdge.z - edge.z * nextEdge.y) * normals[offset] +
+      (edge.z * nextEdge.x - edge.x * nextEdge.z) * normals[offset + 1] +
+      (edge.x * nextEdge.y - edge.y * nextEdge.x) * normals[offset + 2] <
     0
+  );
+}
+
+/**
+ * Returns the vertices of a triangle in the order that is counter-clockwise about its normal once
+ * they are clustered. Mirror transforms and clustering can both reverse a triangle.
+ */
+function getOrientedVertices({ normals, cellKeys, cellCenters }, firstVertex) {
+  const vertices = [firstVertex, firstVertex + 1, firstVertex + 2];
+  const corners = vertices.map(vertex => cellCenters.get(cellKeys[vertex]));
+  return isClockwise(corners, normals, firstVertex * 3) ? vertices.reverse() : vertices;
+}
+
+/** Returns the mean position of the vertices in each cell, by cell key. */
+function getCellCenters(positions, cellKeys) {
+  const sums = new Map();
+  for (let vertex = 0; vertex < cellKeys.length; vertex++) {
+    addVector(sums, cellKeys[vertex], positions, vertex * 3);
+  }
+  return new Map(
+    [...sums].map(([cellKey, { x, y, z, count }]) => [
+      cellKey,
+      { x: x / count, y: y / count, z: z / count },
+    ]),
   );
 }
 
@@ -79,13 +99,12 @@ function isClockwise(positions, normals, offset) {
  * Indexes `triangles`. Corners in one cell share a position, and also a vertex unless their normals
  * face different ways, which keeps sharp edges and both sides of a thin flap.
  */
-function createPart({ positions, normals, cellKeys, cellSums }, triangles, color) {
+function createPart(clusters, triangles, color) {
+  const { normals, cellKeys, cellCenters } = clusters;
   const normalSums = new Map();
   const cornerKeys = [];
   for (const firstVertex of triangles) {
-    const corners = isClockwise(positions, normals, firstVertex * 3) ? [0, 2, 1] : [0, 1, 2];
-    for (const corner of corners) {
-      const vertex = firstVertex + corner;
+    for (const vertex of getOrientedVertices(clusters, firstVertex)) {
       const direction = getNormalDirection(normals, vertex * 3);
       const vertexKey = cellKeys[vertex] * NORMAL_DIRECTION_COUNT + direction;
       addVector(normalSums, vertexKey, normals, vertex * 3);
@@ -97,10 +116,10 @@ function createPart({ positions, normals, cellKeys, cellSums }, triangles, color
   const partNormals = [];
   const vertexIndices = new Map();
   normalSums.forEach((normal, vertexKey) => {
-    const cell = cellSums.get(Math.floor(vertexKey / NORMAL_DIRECTION_COUNT));
+    const center = cellCenters.get(Math.floor(vertexKey / NORMAL_DIRECTION_COUNT));
     const length = Math.hypot(normal.x, normal.y, normal.z) || 1;
     vertexIndices.set(vertexKey, vertexIndices.size);
-    partPositions.push(cell.x / cell.count, cell.y / cell.count, cell.z / cell.count);
+    partPositions.push(center.x, center.y, center.z);
     partNormals.push(normal.x / length, normal.y / length, normal.z / length);
   });
   return {
@@ -121,11 +140,7 @@ export function simplifySurfaces(surfaces, maxTriangleCount) {
   const positions = concatenate(orderedSurfaces.map(surface => surface.positions));
   const normals = concatenate(orderedSurfaces.map(surface => surface.normals));
   const { cellKeys, keptTriangles } = clusterVertices(positions, maxTriangleCount);
-
-  const cellSums = new Map();
-  for (let vertex = 0; vertex < cellKeys.length; vertex++) {
-    addVector(cellSums, cellKeys[vertex], positions, vertex * 3);
-  }
+  const clusters = { normals, cellKeys, cellCenters: getCellCenters(positions, cellKeys) };
 
   const parts = [];
   let endVertex = 0;
@@ -134,7 +149,7 @@ export function simplifySurfaces(surfaces, maxTriangleCount) {
     endVertex += group.surfaces.reduce((total, surface) => total + surface.positions.length / 3, 0);
     const triangles = keptTriangles.filter(vertex => vertex >= startVertex && vertex < endVertex);
     if (triangles.length > 0) {
-      parts.push(createPart({ positions, normals, cellKeys, cellSums }, triangles, group.color));
+      parts.push(createPart(clusters, triangles, group.color));
     }
   }
   return parts;
