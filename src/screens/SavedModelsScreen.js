@@ -8,6 +8,7 @@ import { CardList } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
 import { PendingScreen, Screen } from '../components/Screen';
 import { Section } from '../components/Section';
+import { Columns } from '../components/Stack';
 import { useToast } from '../components/ToastProvider';
 import { useImportSaddleModels } from '../data/hooks/saddleModelFiles';
 import { useSaddleModels } from '../data/hooks/saddleModels';
@@ -34,7 +35,7 @@ export function SavedModelsScreen({ navigation }) {
   }
 
   const footer = (
-    <>
+    <Columns gap="sm">
       {capabilities?.hasCapture ? (
         <Button
           label={t('savedModels.capture')}
@@ -51,7 +52,7 @@ export function SavedModelsScreen({ navigation }) {
           importModels.mutate(undefined, { onSuccess: handleImported, onError: showError })
         }
       />
-    </>
+    </Columns>
   );
 
   return (

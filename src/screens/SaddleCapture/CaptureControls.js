@@ -22,7 +22,7 @@ export function CaptureControls({ step, shotCount, onDetect }) {
   if (step === 'detecting') {
     return (
       <>
-        <Button label={t('saddleCapture.aimAgain')} variant="secondary" onPress={resetDetection} />
+        <Button label={t('saddleCapture.aimAgain')} variant="tonal" onPress={resetDetection} />
         <Button label={t('saddleCapture.startCapturing')} onPress={startCapturing} />
       </>
     );
@@ -30,15 +30,11 @@ export function CaptureControls({ step, shotCount, onDetect }) {
   return (
     <>
       {step === 'passComplete' ? (
-        <Button
-          label={t('saddleCapture.anotherPass')}
-          variant="secondary"
-          onPress={beginScanPass}
-        />
+        <Button label={t('saddleCapture.anotherPass')} variant="tonal" onPress={beginScanPass} />
       ) : null}
       <Button
         label={t('saddleCapture.finish')}
-        variant={step === 'capturing' ? 'secondary' : 'primary'}
+        variant={step === 'capturing' ? 'tonal' : 'primary'}
         isDisabled={shotCount < MIN_SHOT_COUNT}
         isBusy={step === 'finishing'}
         onPress={finishCapture}

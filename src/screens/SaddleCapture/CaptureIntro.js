@@ -1,15 +1,15 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Pin from 'lucide-react-native/icons/pin';
-import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import SunMedium from 'lucide-react-native/icons/sun-medium';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { OrbitIllustration } from './OrbitIllustration';
 
 const TIP_ICONS = { stand: Pin, light: SunMedium, space: Footprints };
 
@@ -27,11 +27,13 @@ export function CaptureIntro({ isBusy, onStart }) {
         />
       }
     >
-      <EmptyState
-        icon={Rotate3d}
-        title={t('saddleCapture.intro.title')}
-        message={t('saddleCapture.intro.message')}
-      />
+      <OrbitIllustration />
+      <Stack>
+        <Text role="heading" variant="title">
+          {t('saddleCapture.intro.title')}
+        </Text>
+        <Text color="textSecondary">{t('saddleCapture.intro.message')}</Text>
+      </Stack>
       <CardList>
         {Object.entries(TIP_ICONS).map(([tip, icon]) => (
           <ListRow
@@ -42,7 +44,7 @@ export function CaptureIntro({ isBusy, onStart }) {
           />
         ))}
       </CardList>
-      <Text variant="caption" color="textSecondary" isCentered>
+      <Text variant="caption" color="textSecondary">
         {t('savedModel.disclaimer')}
       </Text>
     </Screen>

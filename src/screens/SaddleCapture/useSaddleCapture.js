@@ -9,11 +9,14 @@ import { formatDate } from '../../i18n/format';
 
 const STAGES_WITH_PHOTOS = ['capturing', 'finishing', 'reconstructing'];
 
+/** Asks before the screen is left. Returns true from the question until the fitter declines. */
 function useStopConfirmation(isEnabled) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
+  const [isStopping, setIsStopping] = useState(false);
   usePreventRemove(isEnabled, async ({ data }) => {
+    setIsStopping(true);
     const isConfirmed = await requestConfirmation({
       title: t('saddleCapture.stopTitle'),
       message: t('saddleCapture.stopMessage'),
@@ -23,8 +26,11 @@ function useStopConfirmation(isEnabled) {
     });
     if (isConfirmed) {
       navigation.dispatch(data.action);
+    } else {
+      setIsStopping(false);
     }
   });
+  return isStopping;
 }
 
 /**
@@ -40,14 +46,16 @@ export function useSaddleCapture() {
   const abortController = useRef(null);
   const savedModelId = capture.data?.id;
 
-  useStopConfirmation(capture.isPending && STAGES_WITH_PHOTOS.includes(status?.stage));
+  const isStopping = useStopConfirmation(
+    capture.isPending && STAGES_WITH_PHOTOS.includes(status?.stage),
+  );
   useEffect(() => () => abortController.current?.abort(), []);
   useEffect(() => {
-    if (savedModelId) {
+    if (savedModelId && !isStopping) {
       navigation.replace('SavedModel', { modelId: savedModelId });
       showSuccess(t('saddleCapture.saved'));
     }
-  }, [savedModelId, navigation, showSuccess, t]);
+  }, [savedModelId, isStopping, navigation, showSuccess, t]);
 
   function startCapture() {
     abortController.current = new AbortController();

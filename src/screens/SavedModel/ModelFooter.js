@@ -23,7 +23,7 @@ export function ModelFooter({ model, hasAr }) {
       <Button
         label={t('savedModel.export')}
         icon={FileUp}
-        variant={hasAr ? 'secondary' : 'primary'}
+        variant={hasAr ? 'tonal' : 'primary'}
         isBusy={exportModel.isPending}
         onPress={() => exportModel.mutate(model, { onSuccess: handleExported, onError: showError })}
       />
