@@ -72,7 +72,7 @@ function JobRing({ job, label, icon }) {
       {job.state === 'sizing' ? (
         <ActivityIndicator aria-hidden color={darkColors.accent} size="large" />
       ) : (
-        <Text variant="title" isTabular>
+        <Text variant="title" isTabular maxFontSizeMultiplier={1}>
           {t('backup.percent', { percent })}
         </Text>
       )}

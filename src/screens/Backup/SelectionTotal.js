@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Row, Stack } from '../../components/Stack';
+import { Columns, Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { MAX_BACKUP_BYTE_SIZE } from '../../domain/backup/backupFormat';
 import { formatByteSizeRoundedUp } from '../../i18n/formatByteSizeRoundedUp';
@@ -15,7 +15,7 @@ export function SelectionTotal({ selectedCount, byteSize, onExport }) {
   const size = formatByteSizeRoundedUp(selectedCount > 0 ? byteSize : 0);
   const limit = formatByteSizeRoundedUp(MAX_BACKUP_BYTE_SIZE);
   return (
-    <>
+    <Columns gap="sm">
       <Stack aria-live="polite" style={styles.total}>
         {isOverLimit ? (
           <Text role="alert" variant="captionStrong" color="danger">
@@ -42,7 +42,7 @@ export function SelectionTotal({ selectedCount, byteSize, onExport }) {
         isDisabled={isOverLimit || selectedCount === 0}
         onPress={onExport}
       />
-    </>
+    </Columns>
   );
 }
 

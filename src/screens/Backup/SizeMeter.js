@@ -52,7 +52,7 @@ export function SizeMeter({ inventory }) {
           {t(isOverLimit ? 'backup.overview.overLimit' : 'backup.overview.limit', { limit })}
         </Text>
       </Stack>
-      <Row isWrapping style={styles.legend}>
+      <Row gap="md" isWrapping>
         {shares.map(({ name, backgroundColor, ...share }) => (
           <Row key={name}>
             <View style={[styles.swatch, { backgroundColor }]} />
@@ -89,6 +89,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderLeftWidth: 3,
     backgroundColor: colors.scrim,
   },
-  legend: { columnGap: spacing.lg, rowGap: spacing.xs },
   swatch: { width: 8, height: 8, borderRadius: radii.pill },
 }));
