@@ -1,13 +1,10 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { darkColors, spacing, ThemeScope } from '../../theme';
-import { IconButton } from '../IconButton';
+import { ZoomButtons } from '../PhotoCanvas/ZoomButtons';
 import { MeshCanvas } from './MeshCanvas';
 
-const ZOOM_STEP = 1.5;
 /** The drag distance, in points, that each screen reader action stands for. */
 const ROTATION_STEPS = { turnLeft: -80, turnRight: 80 };
 
@@ -48,18 +45,7 @@ export function MeshViewer({ camera, accessibilityLabel, style, children, ...can
             <MeshCanvas orbit={camera.orbit} viewport={viewport} {...canvasProps} />
           ) : null}
         </View>
-        <View style={styles.zoomButtons}>
-          <IconButton
-            icon={Plus}
-            label={t('meshViewer.zoomIn')}
-            onPress={() => camera.zoomBy(ZOOM_STEP)}
-          />
-          <IconButton
-            icon={Minus}
-            label={t('meshViewer.zoomOut')}
-            onPress={() => camera.zoomBy(1 / ZOOM_STEP)}
-          />
-        </View>
+        <ZoomButtons viewport={camera} style={styles.zoomButtons} />
         {children}
       </View>
     </ThemeScope>
@@ -68,10 +54,5 @@ export function MeshViewer({ camera, accessibilityLabel, style, children, ...can
 
 const styles = StyleSheet.create({
   viewer: { backgroundColor: darkColors.background, overflow: 'hidden' },
-  zoomButtons: {
-    position: 'absolute',
-    top: spacing.xs,
-    right: spacing.lg,
-    gap: spacing.sm,
-  },
+  zoomButtons: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });

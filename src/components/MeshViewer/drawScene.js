@@ -25,11 +25,12 @@ function drawGradientDisc(canvas, stops, radius) {
   paint.dispose();
 }
 
+/** The glow fades out before the corners, where the backdrop meets the screen's background. */
 export function drawBackdrop(canvas, { width, height }) {
   'worklet';
   canvas.save();
-  canvas.translate(width / 2, height * 0.62);
-  canvas.scale(width * 0.95, height * 0.62);
+  canvas.translate(width / 2, height * 0.58);
+  canvas.scale(width * 0.9, height * 0.5);
   drawGradientDisc(canvas, studioColors.backdropStops, 1);
   canvas.restore();
 }

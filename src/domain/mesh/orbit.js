@@ -2,7 +2,7 @@
 // is a fraction of the viewport, so that an orbit stays valid when the viewport is resized.
 
 export const DEFAULT_ORBIT = { yaw: -0.45, pitch: 0.18, zoom: 1, panX: 0, panY: 0 };
-export const MIN_ZOOM = 1;
+const MIN_ZOOM = 1;
 export const MAX_ZOOM = 5;
 const MAX_PITCH = 1.45;
 const RADIANS_PER_POINT = 0.01;
