@@ -16,8 +16,10 @@ const VARIANTS = {
 const REDRAW_DELAY_MS = 400;
 
 async function applyVariant(page, { viewport, colorScheme = 'light', textScale = 1 }) {
-  await page.setViewportSize(viewport);
+  // react-native-web misses a change of colour scheme that arrives in the same frame as a resize.
   await page.emulateMedia({ colorScheme });
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.setViewportSize(viewport);
   await page.evaluate(percent => {
     document.documentElement.style.textSizeAdjust = `${percent}%`;
   }, textScale * 100);
