@@ -10,6 +10,8 @@ import {
 import { expect, test } from '../support/test';
 import {
   calibrate,
+  dragFinger,
+  dragStylus,
   dragThrough,
   drawSingleStroke,
   getCanvas,
@@ -94,6 +96,16 @@ test('a pinch with the draw tool draws nothing', async ({ page }) => {
   await pressButton(page, 'Undo');
   await expect(getButton(page, 'Undo')).toBeDisabled();
   expect(await readPointCount(page)).toBe(0);
+});
+
+test('a finger and a stylus each extend the contour', async ({ page }) => {
+  const toPagePoint = await zoomTo(page, SAMPLE_SHEET);
+  const pagePoints = SAMPLE_SHEET.points.map(toPagePoint);
+  await dragFinger(page, pagePoints.slice(0, 11));
+  await expect.poll(() => readPointCount(page)).toBeGreaterThan(3);
+  const fingerPointCount = await readPointCount(page);
+  await dragStylus(page, pagePoints.slice(11));
+  await expect.poll(() => readPointCount(page)).toBeGreaterThan(fingerPointCount + 3);
 });
 
 test('a tracing in progress survives a relaunch', async ({ page }) => {

@@ -96,6 +96,6 @@ test('a draft that cannot be written', async ({ page }) => {
   await openSampleSheet(page);
   await page.evaluate(() => window.previewServices.fileSystem.setFreeBytes(0));
   await drawSingleStroke(page, SAMPLE_SHEET);
-  await expect(getVisibleText(page, 'not being kept as a draft')).toBeVisible();
+  await expect(getVisibleText(page, 'No draft is being kept')).toBeVisible();
   await captureState(page, 'workbench-draft-failed');
 });

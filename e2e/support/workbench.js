@@ -44,12 +44,38 @@ const spreadTouches = (center, spreadPt) =>
     ...roundPoint({ ...center, x: center.x + side * spreadPt }),
   }));
 
-async function pinch(page, startTouches, endTouches) {
+/** Playwright's own input has no touch drag and no stylus, so these go through Chromium's protocol. */
+async function dispatchEvents(page, method, events) {
   const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: startTouches });
-  await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: endTouches });
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  for (const event of events) {
+    await session.send(method, event);
+  }
   await session.detach();
+}
+
+/** Each of `frames` lists the touches that are down. */
+function dragTouches(page, [firstFrame, ...otherFrames]) {
+  return dispatchEvents(page, 'Input.dispatchTouchEvent', [
+    { type: 'touchStart', touchPoints: firstFrame },
+    ...otherFrames.map(touchPoints => ({ type: 'touchMove', touchPoints })),
+    { type: 'touchEnd', touchPoints: [] },
+  ]);
+}
+
+export function dragFinger(page, pagePoints) {
+  return dragTouches(
+    page,
+    pagePoints.map(point => [point]),
+  );
+}
+
+export function dragStylus(page, pagePoints) {
+  const stylus = { pointerType: 'pen', button: 'left', clickCount: 1 };
+  return dispatchEvents(page, 'Input.dispatchMouseEvent', [
+    { ...stylus, type: 'mousePressed', ...pagePoints[0] },
+    ...pagePoints.map(point => ({ ...stylus, type: 'mouseMoved', buttons: 1, ...point })),
+    { ...stylus, type: 'mouseReleased', ...pagePoints.at(-1) },
+  ]);
 }
 
 /**
@@ -67,11 +93,11 @@ export async function zoomTo(page, { widthPx, heightPx }, focusPoint = null, zoo
     return roundPoint({ x: x + box.x, y: y + box.y });
   };
 
-  await pinch(page, spreadTouches(center, 200), spreadTouches(center, 4));
+  await dragTouches(page, [spreadTouches(center, 200), spreadTouches(center, 4)]);
   if (focusPoint) {
     const startTouches = spreadTouches(toPagePoint(focusPoint), PINCH_START_SPREAD_PT);
     const endTouches = spreadTouches(center, PINCH_START_SPREAD_PT * zoom);
-    await pinch(page, startTouches, endTouches);
+    await dragTouches(page, [startTouches, endTouches]);
     transform = followTouches(
       layout,
       transform,

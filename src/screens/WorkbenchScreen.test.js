@@ -182,6 +182,6 @@ describe('the draft', () => {
     await openTracing();
     jest.spyOn(store.repositories.drafts, 'save').mockRejectedValue(new AppError('storageFull'));
     await clearScale();
-    expect(await screen.findByText(/not being kept as a draft/)).toBeOnTheScreen();
+    expect(await screen.findByText(/No draft is being kept/)).toBeOnTheScreen();
   });
 });

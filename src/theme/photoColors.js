@@ -6,6 +6,7 @@ export const photoColors = {
   contourFill: '#19C98559',
   scaleFill: '#D97C0033',
   axisFill: '#2B59E033',
+  blankSheet: '#E4E2DA',
   marker: '#FFFFFF',
   shade: '#0D0F1280',
   scale: '#D97C00',

@@ -7,6 +7,9 @@ import { PhotoLayer } from './PhotoLayer';
 
 const RADIUS_PT = 52;
 const MARGIN_PT = 12;
+/** On a shorter canvas the lens shrinks, so that it hides less of the photo. */
+const FULL_SIZE_CANVAS_HEIGHT_PT = 340;
+const MIN_SIZE_FACTOR = 0.7;
 const MAGNIFICATION = 3;
 /** Screen pt per image px, at least, so that a nudge of one px is visible. */
 const MIN_SCALE = 0.75;
@@ -32,15 +35,17 @@ export function Magnifier({ image, viewport, focusPoint, renderContent }) {
   });
   const placement = useDerivedValue(() => {
     const point = focusPoint.get();
-    const inset = RADIUS_PT + MARGIN_PT;
     if (point === null) {
       // Off the canvas, the clip is empty and Skia skips the content.
-      return [{ translateY: -inset }];
+      return [{ translateY: -2 * RADIUS_PT }];
     }
     const { x, y } = toScreenPoint(transform.get(), point);
-    const { width } = canvasSize.get();
+    const { width, height } = canvasSize.get();
+    const sizeFactor = Math.min(1, Math.max(MIN_SIZE_FACTOR, height / FULL_SIZE_CANVAS_HEIGHT_PT));
+    const inset = (RADIUS_PT + MARGIN_PT) * sizeFactor;
     const isLeftCornerBusy = x < Math.min(3 * inset, width / 2) && y < 2.5 * inset;
-    return [{ translateX: isLeftCornerBusy ? width - inset : inset }, { translateY: inset }];
+    const translateX = isLeftCornerBusy ? width - inset : inset;
+    return [{ translateX }, { translateY: inset }, { scale: sizeFactor }];
   });
   return (
     <Group transform={placement}>

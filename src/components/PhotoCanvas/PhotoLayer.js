@@ -1,11 +1,15 @@
-import { FilterMode, Group, Image, MipmapMode } from '@shopify/react-native-skia';
+import { FilterMode, Group, ImageShader, MipmapMode, Rect } from '@shopify/react-native-skia';
 import { useDerivedValue } from 'react-native-reanimated';
 
-/** Without mipmaps, a thin pen line breaks up when the photo is zoomed out. */
+/**
+ * Without mipmaps, a thin pen line breaks up when the photo is zoomed out. Skia's `Image` draws with
+ * a strict source rectangle, which disables them, so the photo is drawn through a shader.
+ */
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Nearest };
 
 /** Draws `image`, stretched to `imageSize`, and `children` in image px under a shared `transform`. */
 export function PhotoLayer({ image, imageSize, transform, children }) {
+  const rect = { x: 0, y: 0, ...imageSize };
   const groupTransform = useDerivedValue(() => {
     const { scale, offsetX, offsetY } = transform.get();
     return [{ translateX: offsetX }, { translateY: offsetY }, { scale }];
@@ -13,7 +17,16 @@ export function PhotoLayer({ image, imageSize, transform, children }) {
   return (
     <Group transform={groupTransform}>
       {image ? (
-        <Image image={image} x={0} y={0} {...imageSize} fit="fill" sampling={SAMPLING} />
+        <Rect rect={rect}>
+          <ImageShader
+            image={image}
+            rect={rect}
+            fit="fill"
+            tx="clamp"
+            ty="clamp"
+            sampling={SAMPLING}
+          />
+        </Rect>
       ) : null}
       {children}
     </Group>

@@ -3,8 +3,8 @@
 
 /** Screen pt per image px at the greatest zoom. */
 const MAX_SCALE = 4;
-/** How far a zoomed photo's edge can be pulled inwards, clear of the floating buttons. */
-const OVERSCROLL_PT = 64;
+/** The height taken by the buttons that float over the canvas's lower edge. */
+const BUTTON_CLEARANCE_PT = 68;
 
 function clamp(value, min, max) {
   'worklet';
@@ -42,11 +42,19 @@ export function getCenter(size) {
   return { x: size.width / 2, y: size.height / 2 };
 }
 
-function clampOffset(offset, canvasLength, scaledLength, fittedLength) {
+/** Returns the y of the fitted photo's centre, raised clear of the buttons where there is room. */
+function getRestingCenterY(canvasHeight, fittedHeight) {
   'worklet';
-  const centeredOffset = (canvasLength - scaledLength) / 2;
+  const margin = (canvasHeight - fittedHeight) / 2;
+  return canvasHeight / 2 - clamp(BUTTON_CLEARANCE_PT - margin, 0, margin);
+}
+
+/** A zoomed photo covers the fitted photo's area, except that its edges can clear the buttons. */
+function clampOffset(offset, restingCenter, scaledLength, fittedLength) {
+  'worklet';
+  const centeredOffset = restingCenter - scaledLength / 2;
   const overflow = (scaledLength - fittedLength) / 2;
-  const range = overflow + Math.min(overflow, OVERSCROLL_PT);
+  const range = overflow + Math.min(overflow, BUTTON_CLEARANCE_PT);
   return clamp(offset, centeredOffset - range, centeredOffset + range);
 }
 
@@ -60,13 +68,13 @@ export function anchorTransform(layout, imagePoint, screenPoint, scale) {
     scale: allowedScale,
     offsetX: clampOffset(
       screenPoint.x - imagePoint.x * allowedScale,
-      canvasSize.width,
+      canvasSize.width / 2,
       imageSize.width * allowedScale,
       imageSize.width * fitScale,
     ),
     offsetY: clampOffset(
       screenPoint.y - imagePoint.y * allowedScale,
-      canvasSize.height,
+      getRestingCenterY(canvasSize.height, imageSize.height * fitScale),
       imageSize.height * allowedScale,
       imageSize.height * fitScale,
     ),

@@ -19,6 +19,11 @@ test('the fitted photo is centred', () => {
   expect(fitted).toEqual({ scale: 0.1, offsetX: 0, offsetY: 100 });
 });
 
+test('on a short canvas the fitted photo moves up, away from the buttons', () => {
+  const shortLayout = { ...layout, canvasSize: { width: 400, height: 340 } };
+  expect(getFitTransform(shortLayout).offsetY).toBe(0);
+});
+
 test('a pinch keeps the photo under the fingers', () => {
   const pinched = followTouches(layout, fitted, createTouches(50, 90), createTouches(20, 180));
   expect(toScreenPoint(pinched, toImagePoint(fitted, { x: 50, y: 150 }))).toEqual({
@@ -35,7 +40,7 @@ test('one finger pans without zooming', () => {
 });
 
 test('the photo cannot be panned out of view', () => {
-  expect(followTouches(layout, zoomed, createTouches(0), createTouches(9000)).offsetX).toBe(64);
+  expect(followTouches(layout, zoomed, createTouches(0), createTouches(9000)).offsetX).toBe(68);
 });
 
 test('zooming out stops at the fitted photo', () => {

@@ -1,8 +1,7 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { Stack } from '../../components/Stack';
 import { getErrorMessage } from '../../i18n';
 import { spacing } from '../../theme';
 
@@ -12,7 +11,7 @@ export function EditorNotices({ photoError, draftError, isPointLimitExceeded }) 
     return null;
   }
   return (
-    <Stack style={styles.notices}>
+    <ScrollView style={styles.frame} contentContainerStyle={styles.notices}>
       {photoError ? (
         <Banner
           tone="warning"
@@ -35,10 +34,12 @@ export function EditorNotices({ photoError, draftError, isPointLimitExceeded }) 
           message={t('validation.tooManyPoints')}
         />
       ) : null}
-    </Stack>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  notices: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  // On a small screen or with large text, the notices scroll and leave the canvas usable.
+  frame: { flexGrow: 0, maxHeight: '30%', marginBottom: spacing.sm },
+  notices: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -1,6 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { LocationSheet } from '../../components/LocationSheet';
 import { useDisplayImage } from '../../components/PhotoCanvas/useDisplayImage';
@@ -32,6 +33,7 @@ function HardwareBack({ onBack }) {
 export function TracingEditor({ session }) {
   const { t } = useTranslation();
   const isExpanded = useIsExpanded();
+  const { fontScale } = useWindowDimensions();
   const { photo } = session;
   const [state, dispatch] = useReducer(reduceEditor, session, createEditorState);
   const [openSheet, setOpenSheet] = useState(null);
@@ -88,7 +90,7 @@ export function TracingEditor({ session }) {
         title={formatLocation(document)}
         subtitle={joinDetails([photo.horseName, formatDate(photo.visitDate)])}
         actions={isExpanded ? historyButtons : locationButton}
-        compactToolsHeight={COMPACT_TOOLS_HEIGHT}
+        compactToolsHeight={COMPACT_TOOLS_HEIGHT * Math.max(1, fontScale)}
         canvas={
           <>
             {isExpanded ? null : (

@@ -8,7 +8,7 @@ import { LoadingState } from '../../../components/QueryState';
 import { getStep } from '../../../domain/workbench/progress';
 import { formatReferenceLength } from '../../../domain/workbench/referenceLength';
 import { getHandlePosition } from '../../../domain/workbench/tracingDocument';
-import { darkColors, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { photoColors } from '../../../theme/photoColors';
 import { BacktrackHighlights, ContourLines, PointMarkers } from './ContourLayer';
 import { LengthLabel } from './LengthLabel';
@@ -63,7 +63,7 @@ export function EditorCanvas({ state, dispatch, viewport, image, isLoading, back
           />
         }
       >
-        {image ? null : <Rect x={0} y={0} {...imageSize} color={darkColors.fill} />}
+        {image ? null : <Rect x={0} y={0} {...imageSize} color={photoColors.blankSheet} />}
         {renderLines(viewport.scale)}
         <BacktrackHighlights
           points={document.points}
