@@ -1,8 +1,8 @@
 // The tools are `draw`, `edit` and `erase` for the contour, then `scale` and `align`.
 import { MAX_TRACING_POINTS } from '../validation/limits';
 import { appendPath } from './appendPath';
-import { erasePoints, getDragSpan, insertPoint } from './controlPoints';
-import { findNearestHandle } from './handles';
+import { erasePoints, insertPoint } from './controlPoints';
+import { createPointHandle, findNearestHandle } from './handles';
 import { amendStep, createHistory, pushStep, redoStep, undoStep } from './history';
 import { formatReferenceLength, parseReferenceLength } from './referenceLength';
 import { simplifyStroke } from './simplifyStroke';
@@ -55,8 +55,11 @@ function tapLine(state, { point, scale }) {
   if (inserted === null) {
     return { ...state, selectedHandle: null };
   }
-  const span = getDragSpan(inserted.points, inserted.index, scale);
-  return commitPoints(state, inserted.points, { field: 'points', span });
+  return commitPoints(
+    state,
+    inserted.points,
+    createPointHandle(inserted.points, inserted.index, scale),
+  );
 }
 
 /** Brings the nearest handle to the tap, unless that would disturb a confirmed value. */
@@ -99,14 +102,18 @@ const REDUCERS = {
   tapPhoto: (state, action) =>
     state.tool === 'edit' ? tapLine(state, action) : tapReference(state, action),
 
-  nudgeHandle(state, { deltaX, deltaY, isRepeat }) {
+  nudgeHandle(state, { deltaX, deltaY, scale, isRepeat }) {
     const { history, selectedHandle, imageSize } = state;
     if (selectedHandle === null) {
       return state;
     }
     const { x, y } = getHandlePosition(history.present, selectedHandle);
     const position = clampToImage({ x: x + deltaX, y: y + deltaY }, imageSize);
-    const nudged = commitHandleMove(state, selectedHandle, position);
+    // The zoom may have changed since the point was selected, and with it the hidden points.
+    const handle = selectedHandle.span
+      ? createPointHandle(history.present.points, selectedHandle.span.index, scale)
+      : selectedHandle;
+    const nudged = commitHandleMove(state, handle, position);
     return isRepeat ? { ...nudged, history: amendStep(history, nudged.history.present) } : nudged;
   },
 

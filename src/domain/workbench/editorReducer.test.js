@@ -1,5 +1,6 @@
 import { createArch } from '../../../test/createArch';
 import { createEditorState, reduceEditor } from './editorReducer';
+import { createPointHandle } from './handles';
 import { createDocument } from './tracingDocument';
 
 const initialState = createEditorState({
@@ -37,6 +38,25 @@ test('a held nudge button is one undo step', () => {
   const hold = [false, true, true].map(nudgeRight);
   expect(getDocument(placeScale, hold).scalePx2.x).toBe(303);
   expect(getDocument(placeScale, hold, undo).scalePx2.x).toBe(300);
+});
+
+test('after zooming in, a nudge moves only the selected point', () => {
+  const path = createArch(101);
+  const { points } = getDocument(
+    { type: 'applyPath', path, mode: 'replace' },
+    { type: 'selectHandle', handle: createPointHandle(path, 50, 0.1) },
+    { ...nudgeRight(false), scale: 2 },
+  );
+  expect(points).toEqual(path.with(50, { ...path[50], x: path[50].x + 1 }));
+});
+
+test('a tap on the line adds a point and selects it', () => {
+  const path = createArch(3);
+  const { history, selectedHandle } = runActions(
+    { type: 'applyPath', path, mode: 'replace' },
+    { type: 'tapPhoto', point: { x: 1250, y: 1330 }, scale: 1 },
+  );
+  expect([history.present.points.length, selectedHandle.span.index]).toEqual([4, 1]);
 });
 
 test('a nudge stops at the edge of the photo', () => {

@@ -1,10 +1,15 @@
 import { findMarkerIndex, findNearestIndex, getDragSpan, HIT_RADIUS_PT } from './controlPoints';
 
 /** The handles of the scale and alignment tools, in the order in which they are placed. */
-export const HANDLE_FIELDS = {
+const HANDLE_FIELDS = {
   scale: ['scalePx1', 'scalePx2'],
   align: ['alignOrigin', 'axisPx1', 'axisPx2'],
 };
+
+export function createPointHandle(points, index, scale) {
+  'worklet';
+  return { field: 'points', span: getDragSpan(points, index, scale) };
+}
 
 /** Returns the handle of `tool` nearest to `target` within `radiusPx`, or null. */
 export function findNearestHandle(document, tool, target, radiusPx) {
@@ -20,9 +25,7 @@ export function findTouchedHandle(document, tool, target, scale) {
   'worklet';
   if (tool === 'edit') {
     const index = findMarkerIndex(document.points, target, scale);
-    return index === -1
-      ? null
-      : { field: 'points', span: getDragSpan(document.points, index, scale) };
+    return index === -1 ? null : createPointHandle(document.points, index, scale);
   }
   const unplacedField = HANDLE_FIELDS[tool].find(field => document[field] === null);
   return (

@@ -99,7 +99,7 @@ export function EditorCanvas({ state, dispatch, viewport, image, isLoading, back
         </View>
       ) : null}
       <View style={styles.controls}>
-        {selectedHandle ? <NudgeButtons dispatch={dispatch} /> : null}
+        {selectedHandle ? <NudgeButtons dispatch={dispatch} scale={viewport.scale} /> : null}
         <ZoomButtons viewport={viewport} focusPoint={selectedPosition} style={styles.zoom} />
       </View>
     </View>

@@ -17,7 +17,7 @@ const DIRECTIONS = [
 ];
 
 /** Moves the selected handle by one image px for a press, and repeatedly while held. */
-export function NudgeButtons({ dispatch }) {
+export function NudgeButtons({ dispatch, scale }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const [heldDelta, setHeldDelta] = useState(null);
@@ -27,15 +27,15 @@ export function NudgeButtons({ dispatch }) {
       return undefined;
     }
     const timerId = setInterval(
-      () => dispatch({ type: 'nudgeHandle', ...heldDelta, isRepeat: true }),
+      () => dispatch({ type: 'nudgeHandle', ...heldDelta, scale: scale.get(), isRepeat: true }),
       REPEAT_INTERVAL_MS,
     );
     return () => clearInterval(timerId);
-  }, [dispatch, heldDelta]);
+  }, [dispatch, heldDelta, scale]);
 
   const nudgeHandle = delta => {
     haptics.triggerSelection();
-    dispatch({ type: 'nudgeHandle', ...delta, isRepeat: false });
+    dispatch({ type: 'nudgeHandle', ...delta, scale: scale.get(), isRepeat: false });
   };
   return (
     <ButtonCluster>
