@@ -3,6 +3,7 @@ const ES_MODULE_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify',
+  '@bacons',
   '@gorhom',
   '@dr.pogodin',
   '@op-engineering',
