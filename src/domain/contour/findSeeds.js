@@ -1,5 +1,5 @@
 import { getBorderDistance } from './grayImage';
-import { measureCrossSection, offsetPose } from './profile';
+import { measureCrossSection, measureExtent, offsetPose } from './profile';
 
 /** Distances in px at which a minimum is compared with the paper, for thin to thick pens. */
 const PAPER_OFFSETS_PX = [3, 6, 12, 20];
@@ -46,22 +46,6 @@ function findMinima(scanLines, minDepth) {
   return minima;
 }
 
-/** Returns the `center` and the `width` of a minimum at half its depth, along its scan line. */
-function measureExtent({ scanLine: { levels }, index, depth }) {
-  const halfLevel = levels[index] + depth / 2;
-  const findCrossing = direction => {
-    let inner = index;
-    while (levels[inner + direction] < halfLevel) {
-      inner += direction;
-    }
-    const rise = levels[inner + direction] - levels[inner];
-    return inner + (direction * (halfLevel - levels[inner])) / rise;
-  };
-  const start = findCrossing(-1);
-  const end = findCrossing(1);
-  return { center: (start + end) / 2 + 0.5, width: end - start };
-}
-
 /** Returns the direction of least gray-level change around `point`, from the structure tensor. */
 function measureHeading({ pixels, width }, point, radius) {
   const stride = radius > 2 * TENSOR_RADIUS_PX ? 2 : 1;
@@ -85,7 +69,7 @@ function measureHeading({ pixels, width }, point, radius) {
 
 function createSeed(image, minimum) {
   const { scanLine } = minimum;
-  const { center, width } = measureExtent(minimum);
+  const { center, width } = measureExtent(scanLine.levels, minimum.index, minimum.depth);
   const across = scanLine.position + 0.5;
   const point = scanLine.isVertical ? { x: across, y: center } : { x: center, y: across };
   const tensorRadius = Math.max(TENSOR_RADIUS_PX, Math.round(width));

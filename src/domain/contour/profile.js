@@ -86,6 +86,22 @@ export function measureCrossSection(image, pose, { lineWidth, searchRadius, rowC
   return { level: getCoreLevel(profile, radius, coreRadius), valleys };
 }
 
+/** Returns the `center` and the `width` at half `depth` of the minimum at `levels[index]`. */
+export function measureExtent(levels, index, depth) {
+  const halfLevel = levels[index] + depth / 2;
+  const findCrossing = direction => {
+    let inner = index;
+    while (levels[inner + direction] < halfLevel) {
+      inner += direction;
+    }
+    const rise = levels[inner + direction] - levels[inner];
+    return inner + (direction * (halfLevel - levels[inner])) / rise;
+  };
+  const start = findCrossing(-1);
+  const end = findCrossing(1);
+  return { center: (start + end) / 2 + 0.5, width: end - start };
+}
+
 /** Returns the point `offset` px along the normal of `pose`. */
 export function offsetPose(pose, offset) {
   return {

@@ -1,5 +1,6 @@
-import { hasContourShape } from './contourShape';
-import { getDistance, getPose, isStraight, measureSpan } from './polyline';
+import { findKinks, hasContourShape } from './contourShape';
+import { STEP_PX } from './lineFilter';
+import { getDistance, getPose, isNear, isStraight, measureSpan } from './polyline';
 import { measureCrossSection } from './profile';
 import { clamp, getMedian, getQuantile } from './statistics';
 import { isCutEnd, trimHooks } from './trimHooks';
@@ -11,7 +12,11 @@ const MIN_EVIDENCE_PER_POINT = 0.3;
 
 /** A curve that the user framed is preferred to a neighbouring one that the frame cuts. */
 const CUT_END_WEIGHT = 0.85;
-const ODD_SHAPE_WEIGHT = 0.5;
+
+/** A kink often marks where the search left the pen line for a mark that crosses it. */
+const KINK_WEIGHT = 0.8;
+const ODD_SHAPE_WEIGHT = 0.25;
+const MIN_SHARED_FRACTION = 0.6;
 
 /** Wood grain lies on a surface much darker than the paper, among parallel lines like itself. */
 const MAX_GRAIN_BRIGHTNESS = 0.6;
@@ -20,6 +25,16 @@ const GRAIN_SAMPLE_STRIDE = 5;
 
 /** Caps each point's score, so that a faint pencil line competes with ink by its length. */
 const sumEvidence = points => points.reduce((sum, { score }) => sum + clamp(score, -1, 1), 0);
+
+const isCurved = line => !isStraight(line) && hasContourShape(line.points);
+
+const getKinkWeight = points => KINK_WEIGHT ** findKinks(points).length;
+
+/** Returns the line with the highest positive rating, or null. */
+function findBest(lines, rate) {
+  const ratings = lines.map(rate);
+  return lines[ratings.indexOf(Math.max(Number.MIN_VALUE, ...ratings))] ?? null;
+}
 
 function isGrain(image, { points, lineWidth, contrast }, paperLevel) {
   const options = { lineWidth, searchRadius: GRAIN_SEARCH_RADIUS_PX, rowCount: 3 };
@@ -34,11 +49,22 @@ function isGrain(image, { points, lineWidth, contrast }, paperLevel) {
   return surfaceLevel < MAX_GRAIN_BRIGHTNESS * paperLevel && getQuantile(lineCounts, 0.7) > 1;
 }
 
+/** Rates a line against other lines of the image. */
 function rateLine(image, { points }) {
   const cutEndCount = [points[0], points[points.length - 1]].filter(end =>
     isCutEnd(image, end),
   ).length;
-  return sumEvidence(points) * CUT_END_WEIGHT ** cutEndCount;
+  return sumEvidence(points) * CUT_END_WEIGHT ** cutEndCount * getKinkWeight(points);
+}
+
+/** Returns the best of the `candidates` that share most of `line`: other seeds traced it too. */
+function selectVariant(line, candidates) {
+  const rateVariant = ({ points }) =>
+    points.reduce((sum, { score }) => sum + score, 0) * getKinkWeight(points);
+  const isVariant = ({ points }) =>
+    line.points.filter(point => isNear(point, points, STEP_PX)).length >=
+    MIN_SHARED_FRACTION * line.points.length;
+  return findBest(candidates.filter(isVariant), rateVariant);
 }
 
 /** Returns the lines, without their hooks, that are well inked and span at least `minSpan` px. */
@@ -54,11 +80,11 @@ function listLongLines(image, lines, minSpan) {
 /** Returns the line of `lines` that is most likely the framed contour, or null. */
 export function selectContour(image, lines, { paperLevel }) {
   const minSpan = MIN_SPAN_FRACTION * Math.max(image.width, image.height);
-  const contour = listLongLines(image, lines, minSpan)
-    .filter(line => !isStraight(line) && hasContourShape(line.points))
-    .sort((first, second) => rateLine(image, second) - rateLine(image, first))
-    .find(line => !isGrain(image, line, paperLevel));
-  return contour ?? null;
+  const candidates = listLongLines(image, lines, minSpan).filter(
+    line => isCurved(line) && !isGrain(image, line, paperLevel),
+  );
+  const line = findBest(candidates, candidate => rateLine(image, candidate));
+  return line && selectVariant(line, candidates);
 }
 
 /**
@@ -67,13 +93,10 @@ export function selectContour(image, lines, { paperLevel }) {
  */
 export function selectTargetLine(image, lines, target) {
   const minSpan = MIN_TARGET_SPAN_FRACTION * Math.max(image.width, image.height);
-  const [best] = listLongLines(image, lines, minSpan)
-    .map(line => {
-      const distance = Math.min(...line.points.map(point => getDistance(point, target)));
-      const proximity = Math.max(0, 1 - distance / target.radius);
-      const weight = isStraight(line) || !hasContourShape(line.points) ? ODD_SHAPE_WEIGHT : 1;
-      return { line, rating: weight * proximity * Math.sqrt(sumEvidence(line.points)) };
-    })
-    .sort((first, second) => second.rating - first.rating);
-  return best?.rating > 0 ? best.line : null;
+  return findBest(listLongLines(image, lines, minSpan), line => {
+    const distance = Math.min(...line.points.map(point => getDistance(point, target)));
+    const proximity = 1 - distance / target.radius;
+    const shapeWeight = isCurved(line) ? getKinkWeight(line.points) : ODD_SHAPE_WEIGHT;
+    return proximity * Math.sqrt(shapeWeight * sumEvidence(line.points));
+  });
 }

@@ -7,3 +7,6 @@ export function getQuantile(values, fraction) {
 }
 
 export const getMedian = values => getQuantile(values, 0.5);
+
+/** Returns the greater of two positive values divided by the smaller. */
+export const getRatio = (first, second) => Math.max(first / second, second / first);

@@ -1,6 +1,9 @@
 import { getNoiseRatio, getRulingRatio } from './background';
 import { followLine } from './followLine';
+import { measureLineWidth } from './measureLineWidth';
 import { isNear } from './polyline';
+import { measureCrossSection } from './profile';
+import { getRatio } from './statistics';
 import { findForks, indexStraightLines } from './straightLines';
 
 /** Bounds the work of one pass over a cluttered sheet. A clean contour takes about 500 steps. */
@@ -8,6 +11,8 @@ const MAX_STEP_COUNT = 9000;
 const STEPS_PER_YIELD = 1500;
 const MIN_SALIENCE = 1.1;
 const COVERED_DISTANCE_PX = 4;
+const MIN_REMEASURED_SCORE = 15;
+const MAX_WIDTH_RATIO = 1.4;
 
 const isOnLine = (seed, line) => isNear(seed, line.points, COVERED_DISTANCE_PX);
 
@@ -26,6 +31,21 @@ function rankSeeds(background, seeds) {
     .map(({ seed }) => seed);
 }
 
+/** Follows the line through `seed`, and again if the line proves to have another width. */
+function followSeed(scene, seed) {
+  const line = followLine(scene, seed);
+  if (line.score < MIN_REMEASURED_SCORE) {
+    return line;
+  }
+  const lineWidth = measureLineWidth(scene.image, line);
+  if (getRatio(lineWidth, seed.lineWidth) < MAX_WIDTH_RATIO) {
+    return line;
+  }
+  const options = { lineWidth, searchRadius: 2, rowCount: 5 };
+  const [valley] = measureCrossSection(scene.image, seed, options).valleys;
+  return valley ? followLine(scene, { ...seed, lineWidth, valley }) : line;
+}
+
 /** Follows the line through each of `seeds` that no earlier line passes. */
 function* followSeeds(image, background, seeds) {
   const scene = { image, background, stepCount: 0 };
@@ -33,7 +53,7 @@ function* followSeeds(image, background, seeds) {
   let nextYieldStep = STEPS_PER_YIELD;
   for (const seed of rankSeeds(background, seeds)) {
     if (!lines.some(line => isOnLine(seed, line))) {
-      lines.push(followLine(scene, seed));
+      lines.push(followSeed(scene, seed));
     }
     if (scene.stepCount >= MAX_STEP_COUNT) {
       break;
