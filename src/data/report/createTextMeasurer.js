@@ -25,8 +25,11 @@ export function createTextMeasurer(skia, fonts) {
     advancesByFont[family] = new Map();
   }
 
+  const builder = skia.ParagraphBuilder.Make({}, fontProvider);
+
   function measureAdvanceEm(character, family) {
-    const paragraph = skia.ParagraphBuilder.Make({}, fontProvider)
+    builder.reset();
+    const paragraph = builder
       .pushStyle({ fontFamilies: [family], fontSize: REFERENCE_SIZE })
       .addText(character)
       .build();

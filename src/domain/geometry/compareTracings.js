@@ -77,9 +77,12 @@ export function getPeakPair(pairs) {
  * result is `visualOnly`, holds no figure, and `reasons` names each cause.
  */
 export function compareTracings(tracings) {
-  const contours = tracings.map(tracing => (isMeasurable(tracing) ? toContour(tracing) : null));
+  const hasPair = tracings.length > 1;
+  const contours = tracings.map(tracing =>
+    hasPair && isMeasurable(tracing) ? toContour(tracing) : null,
+  );
   const reasons = findReasons(tracings, contours);
-  if (reasons.length > 0 || tracings.length < 2) {
+  if (reasons.length > 0 || !hasPair) {
     return { visualOnly: true, peakGapMm: null, meanGapMm: null, reasons, pairs: [] };
   }
   const pairs = tracings.slice(1).map((tracing, index) => ({

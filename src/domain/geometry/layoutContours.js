@@ -57,7 +57,7 @@ function getOrientationMarks(tracings) {
 export function layoutContours(tracings, box, comparison = compareTracings(tracings)) {
   const isMetric = isMetricDisplay(tracings, comparison);
   const contours = getDisplayContours(tracings, comparison);
-  const transform = fitBounds(getBounds(contours.flat()), box);
+  const transform = fitBounds(getBounds([].concat(...contours)), box);
   const peakPair = comparison.visualOnly ? null : getPeakPair(comparison.pairs);
   return {
     isMetric,

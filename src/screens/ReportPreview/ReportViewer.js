@@ -52,6 +52,6 @@ export function ReportViewer({ file, ...screenProps }) {
 const styles = StyleSheet.create({
   compact: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   expanded: { flex: 1, flexDirection: 'row', paddingLeft: spacing.lg, paddingTop: spacing.xs },
-  panel: { flexGrow: 0, width: sizes.sidePanel },
+  panel: { flexGrow: 0, width: sizes.sidePanel, maxWidth: '40%' },
   panelContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
 });

@@ -66,13 +66,14 @@ function createContourBlocks(context, tracings) {
 function createPhotoBlocks(context, { photos, measurements, tracings, visitDate }) {
   const { t, formatDate, formatLocation, joinDetails } = context;
   const size = getFigureSize(context, getColumnCount(photos.length), PHOTO_ASPECT_RATIO);
+  const date = formatDate(visitDate);
   const figures = photos.map(photo => {
     const measurement = measurements.find(({ id }) => id === photo.measurementId);
     const subject = measurement ?? tracings.find(({ photoId }) => photoId === photo.id);
     const method = measurement && t(`methods.${measurement.method}`);
     return {
       title: subject ? formatLocation(subject) : t('reportDocument.photo'),
-      detail: joinDetails([method, formatDate(visitDate)]),
+      detail: joinDetails([method, date]),
       svg: drawElement('image', { ...size, preserveAspectRatio: 'xMinYMax', href: photo.dataUri }),
     };
   });
