@@ -96,13 +96,18 @@ test.each([
   expect(listCachedFiles()).toEqual([]);
 });
 
-describe.each(['running', 'verifying'])('cancelling while %s', cancelledState => {
+describe.each([
+  ['running', 0],
+  ['running', CHUNK_BYTE_SIZE],
+  ['verifying', 0],
+  ['verifying', CHUNK_BYTE_SIZE],
+])('cancelling while %s, from byte %d', (cancelledState, minDoneBytes) => {
   async function exportAndCancel() {
     truncateSync(photoPath, 4 * CHUNK_BYTE_SIZE);
     const controller = new AbortController();
     const readBase64 = jest.spyOn(store.fileSystem, 'readBase64');
-    function onProgress({ state }) {
-      if (state === cancelledState && !controller.signal.aborted) {
+    function onProgress({ state, doneBytes }) {
+      if (state === cancelledState && doneBytes >= minDoneBytes && !controller.signal.aborted) {
         controller.abort();
         readBase64.mockClear();
       }

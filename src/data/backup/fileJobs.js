@@ -34,6 +34,7 @@ export async function* readChunks(fileSystem, { path, byteSize }, signal) {
   }
   const startRead = position => (position < byteSize ? markHandled(readChunk(position)) : null);
 
+  throwIfAborted(signal);
   let pendingRead = startRead(0);
   while (pendingRead) {
     const chunk = await pendingRead;

@@ -3,7 +3,7 @@ import { ARRAY_NAMES, mapArrayNames, REFERENCES } from './backupFormat';
 import { quoteValue } from './quoteValue';
 
 /** Returns, for each array name, a Map from id to record. Throws on a duplicate id. */
-export function indexRecords(records) {
+function indexRecords(records) {
   return mapArrayNames(arrayName => {
     const recordsById = new Map();
     records[arrayName].forEach((record, index) => {
@@ -88,7 +88,7 @@ export function dropExternalReferences(records) {
 }
 
 /** Returns the empty state of `remapIds`: for each array name, a Map from old id to new id. */
-export function createIdMaps() {
+function createIdMaps() {
   return mapArrayNames(() => new Map());
 }
 
