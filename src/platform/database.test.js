@@ -13,10 +13,13 @@ async function openDatabase() {
   return database;
 }
 
-test('opens the file by name and turns foreign keys on', async () => {
+test('opens the file by name and sets the pragmas of the connection', async () => {
   await openDatabase();
   expect(open).toHaveBeenCalledWith({ name: 'witherline.sqlite' });
-  expect(execute.mock.calls).toEqual([['PRAGMA foreign_keys = ON', []]]);
+  expect(execute.mock.calls).toEqual([
+    ['PRAGMA foreign_keys = ON', []],
+    ['PRAGMA temp_store = MEMORY', []],
+  ]);
 });
 
 test('a synchronous failure to open rejects, and can be retried', async () => {
@@ -30,10 +33,11 @@ test('a synchronous failure to open rejects, and can be retried', async () => {
 
 test('a transaction wraps its statements', async () => {
   const database = await openDatabase();
+  execute.mockClear();
   await database.runTransaction(transaction =>
     transaction.execute('DELETE FROM horses WHERE id = ?', ['a']),
   );
-  expect(execute.mock.calls.slice(1)).toEqual([
+  expect(execute.mock.calls).toEqual([
     ['BEGIN IMMEDIATE', []],
     ['DELETE FROM horses WHERE id = ?', ['a']],
     ['COMMIT', []],

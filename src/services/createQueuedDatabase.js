@@ -27,6 +27,8 @@ export function createQueuedDatabase(openConnection) {
   async function open() {
     connection ??= await openConnection();
     await execute('PRAGMA foreign_keys = ON');
+    // Android 12 and earlier give SQLite no temporary directory for sorts and statement journals.
+    await execute('PRAGMA temp_store = MEMORY');
   }
 
   async function runTransaction(callback) {
