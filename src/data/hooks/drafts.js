@@ -2,12 +2,11 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useId, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../../services';
-import { refreshRecordQueries, useDeleteMutation, useRecordQuery } from './recordQueries';
+import { refreshRecordQueries, useRecordQuery } from './recordQueries';
 
-export const DRAFT_WRITE_DELAY_MS = 400;
+const DRAFT_WRITE_DELAY_MS = 400;
 
 export const useDrafts = () => useRecordQuery(['drafts'], ({ drafts }) => drafts.list());
-export const useDiscardDraft = () => useDeleteMutation('drafts');
 
 /** Reads the draft that an editor starts from, once for each mount of the editor. */
 function useInitialDraft(methodName, options) {

@@ -1,4 +1,3 @@
-import { addSaddleModel } from '../media/addSaddleModel';
 import {
   useDeleteMutation,
   useRecordMutation,
@@ -9,8 +8,6 @@ import {
 export const useSaddleModels = () =>
   useRecordQuery(['saddleModels', 'list'], ({ saddleModels }) => saddleModels.list());
 export const useSaddleModel = modelId => useRecordQueryById('saddleModels', 'get', modelId);
-export const useAddSaddleModel = () =>
-  useRecordMutation((options, services) => addSaddleModel(services, options));
 export const useRenameSaddleModel = () =>
   useRecordMutation((options, { repositories }) => repositories.saddleModels.rename(options));
 export const useDeleteSaddleModel = () => useDeleteMutation('saddleModels');

@@ -5,7 +5,6 @@ import {
   useSaveMutation,
 } from './recordQueries';
 
-export const useTracing = tracingId => useRecordQueryById('tracings', 'get', tracingId);
 export const usePhotoTracings = photoId => useRecordQueryById('tracings', 'listByPhoto', photoId);
 export const useHorseTracings = horseId => useRecordQueryById('tracings', 'listByHorse', horseId);
 export const useSaveTracing = () => useSaveMutation('tracings');

@@ -2,13 +2,6 @@
 // the previous day west of Greenwich, so every conversion goes through this module.
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { z } from 'zod';
-
-const isoDateSchema = z.iso.date();
-
-export function isCalendarDate(text) {
-  return isoDateSchema.safeParse(text).success;
-}
 
 /** Returns the day that `date` falls on in the device's time zone. */
 export function toCalendarDate(date) {

@@ -3,7 +3,6 @@ export const LOCATIONS = ['withers', '2in_behind_withers', 'mid_back', 'last_rib
 export const METHODS = ['flexicurve', 'wire', 'template', 'other'];
 export const ADJUSTMENT_KINDS = ['flocking', 'panel', 'gullet', 'shim', 'other'];
 export const PHOTO_SOURCES = ['camera', 'library'];
-export const TRACING_STATES = ['draft', 'calibrated', 'aligned', 'calibrated_aligned'];
 export const COMPARISON_MODES = ['overlay', 'side'];
 export const PAPER_SIZES = ['A4', 'Letter'];
 export const MODEL_SOURCES = ['imported', 'captured'];

@@ -1,6 +1,7 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState';
 import { PhotoCanvas } from '../../components/PhotoCanvas/PhotoCanvas';
 import { usePhotoViewport } from '../../components/PhotoCanvas/usePhotoViewport';
@@ -14,6 +15,7 @@ import { spacing } from '../../theme';
 export function ZoomablePhoto({ photo, image, error }) {
   const { t } = useTranslation();
   const viewport = usePhotoViewport(photo);
+  const bottom = useSafeAreaInsets().bottom + spacing.sm;
   if (error) {
     return (
       <EmptyState
@@ -34,11 +36,11 @@ export function ZoomablePhoto({ photo, image, error }) {
   return (
     <>
       <PhotoCanvas image={image} viewport={viewport} accessibilityLabel={label} />
-      <ZoomButtons viewport={viewport} style={styles.zoomButtons} />
+      <ZoomButtons viewport={viewport} style={[styles.zoomButtons, { bottom }]} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  zoomButtons: { position: 'absolute', right: spacing.lg, bottom: spacing.sm },
+  zoomButtons: { position: 'absolute', right: spacing.lg },
 });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Layers from 'lucide-react-native/icons/layers';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/HeroCard';
@@ -41,7 +40,6 @@ export function VisitHero({ visit }) {
       ) : null}
       {pair ? (
         <Button
-          icon={Layers}
           label={t('visit.compareWith', { date: formatDate(pair[0].visitDate) })}
           onPress={() =>
             navigation.navigate('Compare', { horseId, tracingIds: pair.map(({ id }) => id) })
