@@ -2,7 +2,7 @@ import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, spacing, useIsExpanded } from '../theme';
 import { DragHandle } from './DragHandle';
+import { FieldScrollView } from './FieldScrollView';
 import { IconButton } from './IconButton';
 import { useSheetRegistration } from './SheetHost';
 import { Row } from './Stack';
@@ -44,6 +45,7 @@ function SheetContent({ title, message, footer, isScrollable = true, onClose, ch
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={isExpanded ? 0 : -insets.bottom}
       style={[styles.overlay, isExpanded && styles.centered, { paddingTop: insets.top }]}
     >
       <Pressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -81,11 +83,7 @@ function SheetContent({ title, message, footer, isScrollable = true, onClose, ch
 }
 
 function ScrollingBody({ children }) {
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().body}>
-      {children}
-    </ScrollView>
-  );
+  return <FieldScrollView contentContainerStyle={useStyles().body}>{children}</FieldScrollView>;
 }
 
 function FillingBody({ children }) {

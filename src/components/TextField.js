@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useTheme } from '../theme';
 import { Field } from './Field';
+import { useSetFocusedField } from './FieldScrollView';
 import { Text } from './Text';
 import { useInputStyles } from './useInputStyles';
 
@@ -12,9 +13,23 @@ export function TextField({ label, hint, errorMessage, unit, onBlur, style, ...i
   const styles = useInputStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const boxRef = useRef(null);
+  const setFocusedField = useSetFocusedField();
+
+  useEffect(() => {
+    if (!isFocused || !setFocusedField) {
+      return undefined;
+    }
+    setFocusedField(boxRef.current);
+    return () => setFocusedField(null);
+  }, [isFocused, setFocusedField]);
+
   return (
     <Field label={label} hint={hint} errorMessage={errorMessage} style={style}>
-      <View style={[styles.box, isFocused && styles.focused, errorMessage && styles.invalid]}>
+      <View
+        ref={boxRef}
+        style={[styles.box, isFocused && styles.focused, errorMessage && styles.invalid]}
+      >
         <TextInput
           aria-label={label}
           keyboardAppearance={scheme}

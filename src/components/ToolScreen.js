@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, darkColors, spacing, ThemeScope, useIsExpanded } from '../theme';
 import { DragHandle } from './DragHandle';
+import { FieldScrollView } from './FieldScrollView';
 import { ScreenHeader } from './ScreenHeader';
 import { Touchable } from './Touchable';
 
@@ -31,7 +32,11 @@ export function ToolScreen({ canvas, footer, compactToolsHeight, children, ...he
     paddingBottom: insets.bottom + spacing.md,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, isExpanded && styles.row]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.screen, isExpanded && styles.row]}
+    >
       <ThemeScope scheme="dark">
         <View style={[styles.stage, stageInsets]}>
           <ScreenHeader {...headerProps} />
@@ -40,8 +45,7 @@ export function ToolScreen({ canvas, footer, compactToolsHeight, children, ...he
       </ThemeScope>
       <View style={[styles.panel, isExpanded ? styles.sidePanel : styles.sheet, panelInsets]}>
         {isExpanded ? null : <CollapseHandle isCollapsed={isCollapsed} onChange={setIsCollapsed} />}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FieldScrollView
           style={[
             !isExpanded && { height: compactToolsHeight },
             !isExpanded && isCollapsed && styles.hidden,
@@ -49,7 +53,7 @@ export function ToolScreen({ canvas, footer, compactToolsHeight, children, ...he
           contentContainerStyle={styles.tools}
         >
           {children}
-        </ScrollView>
+        </FieldScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
