@@ -9,6 +9,7 @@ import { Icon } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { TONES } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONE_ICONS = {
   neutral: Info,
@@ -40,7 +41,9 @@ export function Banner({ tone = 'neutral', icon = TONE_ICONS[tone], title, messa
 
 /** Shows the fitter's message for `error`, or nothing if `error` is null. */
 export function ErrorBanner({ error }) {
-  return error ? <Banner tone="danger" message={getErrorMessage(error)} /> : null;
+  const message = error ? getErrorMessage(error) : null;
+  useAnnouncement(message);
+  return message ? <Banner tone="danger" message={message} /> : null;
 }
 
 const useStyles = createThemedStyles(({ radii, spacing }) => ({

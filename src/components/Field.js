@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** Puts a label above an input, and its `errorMessage` or `hint` below. */
 export function Field({ label, hint, errorMessage, style, children }) {
+  useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
   return (
     <View style={[styles.field, style]}>
       <Text variant="captionStrong" color="textSecondary" style={styles.text}>
@@ -11,7 +13,7 @@ export function Field({ label, hint, errorMessage, style, children }) {
       </Text>
       {children}
       {errorMessage ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger" style={styles.text}>
+        <Text role="alert" variant="caption" color="danger" style={styles.text}>
           {errorMessage}
         </Text>
       ) : null}

@@ -12,7 +12,8 @@ export function LoadingState() {
   const { colors } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       color={colors.accent}
       size="large"
       style={styles.loading}

@@ -9,6 +9,8 @@ export function Text({ variant = 'body', color = 'text', isCentered, isTabular, 
   const { colors, typography } = useTheme();
   return (
     <NativeText
+      // Unlike `View`, React Native's `Text` does not map this prop itself.
+      accessibilityLiveRegion={props['aria-live']}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[
         typography[variant],

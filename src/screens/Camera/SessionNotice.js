@@ -13,10 +13,15 @@ export function SessionNotice({ status, onRestart }) {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <ScrollView aria-live="polite" style={styles.notice} contentContainerStyle={styles.content}>
+    <ScrollView
+      accessibilityLiveRegion="polite"
+      style={styles.notice}
+      contentContainerStyle={styles.content}
+    >
       {status === 'starting' ? (
         <ActivityIndicator
-          aria-label={t('camera.session.starting')}
+          accessible
+          accessibilityLabel={t('camera.session.starting')}
           color={colors.accent}
           size="large"
         />
