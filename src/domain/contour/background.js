@@ -33,7 +33,7 @@ function measureRepeatedContrasts(seeds) {
   return contrasts;
 }
 
-/** Returns `{noiseLevel, rulingContrasts}`, with one ruling contrast per direction. */
+/** Returns `{noiseLevel, paperLevel, rulingContrasts, straightLineCells}`; see `getRulingRatio`. */
 export function estimateBackground(scanLines, seeds, noiseLevel) {
   const seedsByScanLine = new Map(scanLines.map(scanLine => [scanLine, []]));
   seeds.forEach(seed => seedsByScanLine.get(seed.scanLine).push(seed));

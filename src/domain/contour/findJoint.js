@@ -21,6 +21,7 @@ const TURN_COST = 7;
 const ASYMMETRY_COST = 40;
 const MAX_JOINT_COST = 42;
 
+/** A short or faint part justifies only a cheap joint. */
 const MAX_COST_TO_SCORE = 0.7;
 
 function createExit(points, index, cost) {

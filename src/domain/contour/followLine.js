@@ -132,7 +132,7 @@ function toPoint({ parent, filter, score, isOnInk }) {
 
 /**
  * Follows the line through `seed` to both ends, adding the work done to `scene.stepCount`. Returns
- * `{points, score, contrast, lineWidth}`; a point is `{x, y, score}`, with a positive score on ink.
+ * `{points, score, contrast, lineWidth}`; a point is `{x, y, score, isOnInk}`, one per step.
  */
 export function followLine(scene, seed) {
   const forward = followDirection(scene, seed, seed.heading, 0);

@@ -15,7 +15,11 @@ const CUT_END_WEIGHT = 0.85;
 
 /** A kink often marks where the search left the pen line for a mark that crosses it. */
 const KINK_WEIGHT = 0.8;
+
+/** Near a tap, a contour is preferred to a straight line or a scribble. */
 const ODD_SHAPE_WEIGHT = 0.25;
+
+/** Two lines are variants of one pen line if they share this fraction of their points. */
 const MIN_SHARED_FRACTION = 0.6;
 
 /** Wood grain lies on a surface much darker than the paper, among parallel lines like itself. */
@@ -81,7 +85,7 @@ function listLongLines(image, lines, minSpan) {
 export function selectContour(image, lines, { paperLevel }) {
   const minSpan = MIN_SPAN_FRACTION * Math.max(image.width, image.height);
   const candidates = listLongLines(image, lines, minSpan).filter(
-    line => isCurved(line) && !isGrain(image, line, paperLevel),
+    candidate => isCurved(candidate) && !isGrain(image, candidate, paperLevel),
   );
   const line = findBest(candidates, candidate => rateLine(image, candidate));
   return line && selectVariant(line, candidates);
@@ -93,10 +97,14 @@ export function selectContour(image, lines, { paperLevel }) {
  */
 export function selectTargetLine(image, lines, target) {
   const minSpan = MIN_TARGET_SPAN_FRACTION * Math.max(image.width, image.height);
-  return findBest(listLongLines(image, lines, minSpan), line => {
-    const distance = Math.min(...line.points.map(point => getDistance(point, target)));
-    const proximity = 1 - distance / target.radius;
-    const shapeWeight = isCurved(line) ? getKinkWeight(line.points) : ODD_SHAPE_WEIGHT;
-    return proximity * Math.sqrt(shapeWeight * sumEvidence(line.points));
+  const measureProximity = ({ points }) =>
+    1 - Math.min(...points.map(point => getDistance(point, target))) / target.radius;
+  const candidates = listLongLines(image, lines, minSpan).filter(
+    candidate => measureProximity(candidate) > 0,
+  );
+  const line = findBest(candidates, candidate => {
+    const shapeWeight = isCurved(candidate) ? 1 : ODD_SHAPE_WEIGHT;
+    return measureProximity(candidate) * Math.sqrt(shapeWeight * sumEvidence(candidate.points));
   });
+  return line && isCurved(line) ? selectVariant(line, candidates.filter(isCurved)) : line;
 }
