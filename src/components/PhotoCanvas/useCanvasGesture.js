@@ -18,6 +18,7 @@ const EDGE_MARGIN_PT = 24;
 export function useCanvasGesture(viewport, { onStart, onMove, onEnd, onCancel, onTap }) {
   const { transform, canvasSize, imageSize } = viewport;
   const activeDrag = useSharedValue(null);
+  const isStylus = useSharedValue(false);
 
   const getPhotoPoint = touch => {
     'worklet';
@@ -25,11 +26,10 @@ export function useCanvasGesture(viewport, { onStart, onMove, onEnd, onCancel, o
   };
 
   /** `mode` is 'edit', 'tap' (a pan that may prove to be a tap) or 'navigate'. */
-  const beginDrag = (mode, touches, isStylus) => {
+  const beginDrag = (mode, touches) => {
     'worklet';
     activeDrag.set({
       mode,
-      isStylus,
       startTouches: touches.slice(0, 2),
       startTransform: transform.get(),
       lastTouch: touches[0],
@@ -37,14 +37,14 @@ export function useCanvasGesture(viewport, { onStart, onMove, onEnd, onCancel, o
     });
   };
 
-  const beginSingleDrag = (touch, isStylus) => {
+  const beginSingleDrag = touch => {
     'worklet';
     const { scale } = transform.get();
     const point = getPhotoPoint(touch);
     if (getDistance(point, toImagePoint(transform.get(), touch)) * scale > EDGE_MARGIN_PT) {
-      beginDrag('navigate', [touch], isStylus);
+      beginDrag('navigate', [touch]);
     } else {
-      beginDrag(onStart?.(point, scale) ? 'edit' : 'tap', [touch], isStylus);
+      beginDrag(onStart?.(point, scale) ? 'edit' : 'tap', [touch]);
     }
   };
 
@@ -54,16 +54,22 @@ export function useCanvasGesture(viewport, { onStart, onMove, onEnd, onCancel, o
   };
 
   return useManualGesture({
-    onTouchesDown: ({ allTouches, pointerType }) => {
+    // On Android, the first touch event still carries the previous gesture's `pointerType`.
+    onBegin: ({ pointerType }) => {
+      'worklet';
+      isStylus.set(pointerType === PointerType.STYLUS);
+    },
+
+    onTouchesDown: ({ allTouches }) => {
       'worklet';
       const drag = activeDrag.get();
       if (allTouches.length === 1) {
-        beginSingleDrag(allTouches[0], pointerType === PointerType.STYLUS);
+        beginSingleDrag(allTouches[0]);
         return;
       }
       if (drag?.mode === 'edit') {
         // A touch beside a stylus is the hand resting on the screen.
-        if (drag.isStylus) {
+        if (isStylus.get()) {
           return;
         }
         if (drag.travelPt < PINCH_SLOP_PT) {
@@ -72,7 +78,7 @@ export function useCanvasGesture(viewport, { onStart, onMove, onEnd, onCancel, o
           endEdit(drag);
         }
       }
-      beginDrag('navigate', allTouches, false);
+      beginDrag('navigate', allTouches);
     },
 
     onTouchesMove: ({ allTouches, handlerTag }) => {
@@ -118,7 +124,7 @@ export function useCanvasGesture(viewport, { onStart, onMove, onEnd, onCancel, o
       if (remainingTouches.length === 0) {
         GestureStateManager.deactivate(handlerTag);
       } else if (drag?.mode === 'navigate') {
-        beginDrag('navigate', remainingTouches, false);
+        beginDrag('navigate', remainingTouches);
       }
     },
 
