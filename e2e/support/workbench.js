@@ -119,13 +119,13 @@ export async function dragThrough(page, [firstPoint, ...otherPoints]) {
 }
 
 /** Zooms in on `point` and taps it, which places the next handle or brings the nearest one there. */
-export async function placeHandle(page, sheet, point) {
+async function placeHandle(page, sheet, point) {
   const toPagePoint = await zoomTo(page, sheet, point, PLACING_ZOOM);
   await dragThrough(page, [toPagePoint(point)]);
 }
 
 /** Draws `sheet.points` as several slightly overlapping strokes, zooming in on each. */
-export async function drawContour(page, sheet) {
+async function drawContour(page, sheet) {
   const lastIndex = sheet.points.length - 1;
   for (let strokeIndex = 0; strokeIndex < STROKE_COUNT; strokeIndex++) {
     const stroke = Array.from({ length: SAMPLES_PER_STROKE + 2 }, (_, sampleIndex) => {

@@ -11,7 +11,7 @@ function clamp(value, min, max) {
   return Math.min(Math.max(value, min), max);
 }
 
-export function getFitScale({ canvasSize, imageSize }) {
+function getFitScale({ canvasSize, imageSize }) {
   'worklet';
   return Math.min(canvasSize.width / imageSize.width, canvasSize.height / imageSize.height);
 }
@@ -37,7 +37,7 @@ export function clampToImage(point, imageSize) {
   return { x: clamp(point.x, 0, imageSize.width), y: clamp(point.y, 0, imageSize.height) };
 }
 
-export function getCenter(size) {
+function getCenter(size) {
   'worklet';
   return { x: size.width / 2, y: size.height / 2 };
 }
@@ -59,7 +59,7 @@ function clampOffset(offset, restingCenter, scaledLength, fittedLength) {
 }
 
 /** Returns the allowed transform nearest to showing `imagePoint` at `screenPoint` at `scale`. */
-export function anchorTransform(layout, imagePoint, screenPoint, scale) {
+function anchorTransform(layout, imagePoint, screenPoint, scale) {
   'worklet';
   const { canvasSize, imageSize } = layout;
   const fitScale = getFitScale(layout);
