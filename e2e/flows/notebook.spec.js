@@ -48,6 +48,25 @@ test('acceptance 2: a horse linked to a client is listed with the client name', 
   await expect(getButton(page, 'Bramble, Harriet Cole, No visits')).toBeVisible();
 });
 
+test('a double tap on Delete horse does not answer the confirmation', async ({ page }) => {
+  await openApp(page);
+  await addHorse(page, 'Bramble');
+  await pressButton(page, 'Edit horse');
+  await getButton(page, 'Delete horse').hover();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60000);
+
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.runFor(200);
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
+
+  await pressButton(page, 'Cancel');
+  await expect(getField(page, 'Name')).toHaveValue('Bramble');
+});
+
 test('a double tap on Save makes one horse', async ({ page }) => {
   await openApp(page);
   await pressButton(page, 'Add horse');

@@ -9,6 +9,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, spacing, useIsExpanded } from '../theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { DragHandle } from './DragHandle';
 import { FieldScrollView } from './FieldScrollView';
 import { IconButton } from './IconButton';
@@ -78,6 +79,7 @@ function SheetContent({ title, message, footer, isScrollable = true, onClose, ch
         </Body>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   );
 }
