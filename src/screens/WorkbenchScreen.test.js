@@ -109,6 +109,16 @@ test('a confirmed flip is saved', async () => {
   expect(await saveTracing(tracing)).toMatchObject({ isMirrored: true, alignAngleRad: 0 });
 });
 
+test('the answer about left and right can also save the tracing', async () => {
+  const { id } = await openTracing();
+  await pressControl('tab', 'Align');
+  await pressButton('Flip');
+  await pressButton('Flip left/right');
+  await pressButton('Yes, and save');
+  await screen.findByRole('button', { name: 'Edit visit' });
+  expect((await store.repositories.tracings.get(id)).isMirrored).toBe(true);
+});
+
 test('a hook is trimmed on request', async () => {
   const tracing = await openTracing({ points: [...buildPoints(), { x: 960, y: 570 }] });
   await pressButton('Trim');
@@ -131,13 +141,26 @@ test('a typed location is saved as an other location', async () => {
   expect(await saveTracing(tracing)).toMatchObject({ location: 'other', locationLabel: 'Loin' });
 });
 
-test('Save and compare opens the comparison with the previous visit', async () => {
+/** Opens a tracing that lies 10 mm below that of the previous visit. */
+async function openFollowUpTracing() {
   const { repositories } = store;
   const { id: horseId } = await addHorse(repositories);
   const earlierVisit = await addVisit(repositories, { horseId, visitDate: '2026-07-12' });
   const laterVisit = await addVisit(repositories, { horseId, visitDate: '2027-01-08' });
   await addTracing(repositories, { visitId: earlierVisit.id });
   await openTracing({ visitId: laterVisit.id, points: buildPoints(20) });
+}
+
+test('the answer about left and right can also open the comparison', async () => {
+  await openFollowUpTracing();
+  await pressControl('tab', 'Align');
+  await pressButton('Flip');
+  await pressButton('Yes, save and compare');
+  expect(await screen.findByLabelText('Peak gap: 10.0 mm')).toBeOnTheScreen();
+});
+
+test('Save and compare opens the comparison with the previous visit', async () => {
+  await openFollowUpTracing();
   await pressButton('Save and compare');
   expect(await screen.findByLabelText('Peak gap: 10.0 mm')).toBeOnTheScreen();
 });

@@ -18,6 +18,11 @@ function searchArea(rectangle) {
   return { ...INITIAL_ASSIST_STATE, rectangle, search: { rectangle, target: null } };
 }
 
+/** Returns the state in which Assist opens: idle, or already searching the whole photo. */
+export function createAssistState(isSearchImmediate) {
+  return isSearchImmediate ? searchArea(null) : INITIAL_ASSIST_STATE;
+}
+
 /** A stray tap must not cost the suggestion, so it stays until another line is found. */
 function searchTarget(state, target) {
   const isInArea = state.rectangle === null || containsPoint(state.rectangle, target, 0);

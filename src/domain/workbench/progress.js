@@ -49,8 +49,11 @@ function isLengthConfirmed(document, lengthInput) {
   return parseReferenceLength(lengthInput).lengthMm === document.scaleLengthMm;
 }
 
-/** Returns 'confirmScale', 'confirmAlignment', 'openScale', 'openAlign' or 'save'. */
+/** Returns 'findContour', 'confirmScale', 'confirmAlignment', 'openScale', 'openAlign' or 'save'. */
 export function getNextAction(document, tool, lengthInput) {
+  if (getStep(tool) === 'contour' && document.points.length === 0) {
+    return 'findContour';
+  }
   if (tool === 'scale' && !(isCalibrated(document) && isLengthConfirmed(document, lengthInput))) {
     return 'confirmScale';
   }

@@ -7,18 +7,34 @@ import { formatDate } from '../../i18n/format';
 import { spacing } from '../../theme';
 
 /** The main button leads to the next unfinished step. Save is always within reach beside it. */
-export function EditorFooter({ state, dispatch, saving, scaleConfirmation, onConfirmAlignment }) {
+export function EditorFooter({
+  state,
+  dispatch,
+  saving,
+  scaleConfirmation,
+  onFindContour,
+  onConfirmAlignment,
+}) {
   const { t } = useTranslation();
   const document = state.history.present;
   const canSave = hasEnoughPoints(document);
   const { previousTracing, isSaving } = saving;
   const nextAction = getNextAction(document, state.tool, state.lengthInput);
-  const saveProps = { isDisabled: !canSave, isBusy: isSaving, onPress: saving.save };
+  const saveProps = {
+    isDisabled: !canSave,
+    isBusy: isSaving,
+    onPress: () => saving.save(document),
+  };
 
   if (nextAction === 'save' && !previousTracing) {
     return <Button label={t('workbench.save.label')} {...saveProps} />;
   }
   const mainButtonProps = {
+    findContour: {
+      label: t('workbench.contour.find'),
+      isDisabled: !onFindContour,
+      onPress: onFindContour,
+    },
     openScale: {
       label: t('workbench.contour.next'),
       isDisabled: !canSave,
@@ -44,7 +60,7 @@ export function EditorFooter({ state, dispatch, saving, scaleConfirmation, onCon
         date: formatDate(previousTracing.visitDate),
       }),
       isDisabled: !canSave || isSaving,
-      onPress: saving.saveAndCompare,
+      onPress: () => saving.saveAndCompare(document),
     },
   }[nextAction];
   return (

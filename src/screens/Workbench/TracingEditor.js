@@ -8,6 +8,7 @@ import { useDisplayImage } from '../../components/PhotoCanvas/useDisplayImage';
 import { usePhotoViewport } from '../../components/PhotoCanvas/usePhotoViewport';
 import { ToolScreen } from '../../components/ToolScreen';
 import { useHardwareBack } from '../../components/useHardwareBack';
+import { isCalibrated } from '../../domain/geometry';
 import { findBacktracks } from '../../domain/workbench/backtracks';
 import { createEditorState, reduceEditor } from '../../domain/workbench/editorReducer';
 import { formatDate, formatLocation, joinDetails } from '../../i18n/format';
@@ -57,9 +58,13 @@ export function TracingEditor({ session }) {
     closeSheet();
   };
 
-  if (openSheet === 'assist') {
+  if (openSheet === 'assist' || openSheet === 'findContour') {
+    const isSearchImmediate = openSheet === 'findContour';
     const applyPath = (path, mode) => {
       dispatch({ type: 'applyPath', path, mode });
+      if (isSearchImmediate && !isCalibrated(document)) {
+        dispatch({ type: 'selectTool', tool: 'scale' });
+      }
       closeSheet();
     };
     return (
@@ -69,6 +74,7 @@ export function TracingEditor({ session }) {
           image={image}
           viewport={viewport}
           points={document.points}
+          isSearchImmediate={isSearchImmediate}
           onApply={applyPath}
           onClose={closeSheet}
         />
@@ -119,6 +125,7 @@ export function TracingEditor({ session }) {
             dispatch={dispatch}
             saving={saving}
             scaleConfirmation={scaleConfirmation}
+            onFindContour={image ? () => setOpenSheet('findContour') : null}
             onConfirmAlignment={openOrientation}
           />
         }
@@ -143,7 +150,12 @@ export function TracingEditor({ session }) {
         />
       ) : null}
       {openSheet === 'orientation' ? (
-        <OrientationSheet document={document} onConfirm={applyChanges} onClose={closeSheet} />
+        <OrientationSheet
+          document={document}
+          saving={saving}
+          onConfirm={applyChanges}
+          onClose={closeSheet}
+        />
       ) : null}
     </>
   );

@@ -11,8 +11,8 @@ import { toTracingFields } from '../../domain/workbench/tracingDocument';
 import { useServices } from '../../services';
 
 /**
- * `save` returns to the visit, or to the comparison that the tracing was opened from.
- * `saveAndCompare` opens the comparison with `previousTracing`, if that is not null.
+ * `save(document)` returns to the visit, or to the comparison that the tracing was opened from.
+ * `saveAndCompare(document)` opens the comparison with `previousTracing`, if that is not null.
  */
 export function useTracingSave(session, { history, lengthInput }, draft) {
   const { t } = useTranslation();
@@ -22,7 +22,6 @@ export function useTracingSave(session, { history, lengthInput }, draft) {
   const { showSuccess, showError } = useToast();
   const { photo, tracingId } = session;
   const { horseId } = photo;
-  const document = history.present;
   const saveTracing = useSaveTracing();
   const isSavingRef = useRef(false);
   const isOpenedFromCompare = useNavigationState(
@@ -32,10 +31,10 @@ export function useTracingSave(session, { history, lengthInput }, draft) {
     useHorseTracings(horseId).data ?? [],
     useHorseTimeline(horseId).data ?? [],
     photo.visitId,
-    document,
+    history.present,
   );
 
-  async function confirmUnconfirmedWork() {
+  async function confirmUnconfirmedWork(document) {
     const workNames = listUnconfirmedWork(document, lengthInput);
     return (
       workNames.length === 0 ||
@@ -48,8 +47,8 @@ export function useTracingSave(session, { history, lengthInput }, draft) {
     );
   }
 
-  async function saveAndLeave(leaveScreen) {
-    if (!(await confirmUnconfirmedWork()) || isSavingRef.current) {
+  async function saveAndLeave(document, leaveScreen) {
+    if (!(await confirmUnconfirmedWork(document)) || isSavingRef.current) {
       return;
     }
     isSavingRef.current = true;
@@ -75,9 +74,10 @@ export function useTracingSave(session, { history, lengthInput }, draft) {
   return {
     previousTracing: isOpenedFromCompare ? null : previousTracing,
     isSaving: saveTracing.isPending,
-    save: () => saveAndLeave(isOpenedFromCompare ? navigation.goBack : returnToVisit),
-    saveAndCompare: () =>
-      saveAndLeave(() =>
+    save: document =>
+      saveAndLeave(document, isOpenedFromCompare ? navigation.goBack : returnToVisit),
+    saveAndCompare: document =>
+      saveAndLeave(document, () =>
         navigation.replace('Compare', { horseId, tracingIds: [previousTracing.id, tracingId] }),
       ),
   };

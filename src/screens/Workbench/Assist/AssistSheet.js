@@ -3,7 +3,11 @@ import { useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { ToolScreen } from '../../../components/ToolScreen';
-import { INITIAL_ASSIST_STATE, reduceAssist } from '../../../domain/assist/assistReducer';
+import {
+  createAssistState,
+  INITIAL_ASSIST_STATE,
+  reduceAssist,
+} from '../../../domain/assist/assistReducer';
 import { trimPoints } from '../../../domain/assist/trim';
 import { simplifyStroke } from '../../../domain/workbench/simplifyStroke';
 import { AssistCanvas } from './AssistCanvas';
@@ -16,11 +20,12 @@ const SIMPLIFICATION_SCALE = 1;
 
 /**
  * Suggests a contour for the Skia `image`. `points` is the tracing's current contour, and
- * `onApply(points, 'replace' | 'append')` receives the accepted one, both in image px.
+ * `onApply(points, 'replace' | 'append')` receives the accepted one, both in image px. With
+ * `isSearchImmediate` it searches the whole photo as it opens.
  */
-export function AssistSheet({ image, viewport, points, onApply, onClose }) {
+export function AssistSheet({ image, viewport, points, isSearchImmediate, onApply, onClose }) {
   const { t } = useTranslation();
-  const [state, dispatch] = useReducer(reduceAssist, INITIAL_ASSIST_STATE);
+  const [state, dispatch] = useReducer(reduceAssist, isSearchImmediate, createAssistState);
   useContourSearch(state.search, image, viewport.imageSize, dispatch);
 
   const hasContour = points.length > 0;
