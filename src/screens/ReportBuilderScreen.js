@@ -26,7 +26,7 @@ export function ReportBuilderScreen({ route, navigation }) {
       comparisons={comparisonsQuery.data}
       lastPaper={paperQuery.data}
       onSaved={reportId => navigation.navigate('ReportPreview', { reportId })}
-      onEditLetterhead={() => navigation.navigate('Settings')}
+      onEditLetterhead={() => navigation.navigate('Letterhead')}
     />
   );
 }

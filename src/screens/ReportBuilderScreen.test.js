@@ -39,6 +39,13 @@ test('defaults to the latest visit, with every section but the true-size pages',
   });
 });
 
+test('the letterhead row opens the letterhead form', async () => {
+  await addVisitOn('2026-07-12');
+  await renderBuilder();
+  await pressButton(/^Add your name/);
+  expect(await screen.findByRole('button', { name: 'Save letterhead' })).toBeVisible();
+});
+
 test('defaults to the comparisons that involve the latest visit', async () => {
   const tracingIds = [];
   for (const visitDate of ['2025-01-05', '2026-01-05', '2027-01-05']) {
