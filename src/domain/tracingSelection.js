@@ -1,4 +1,4 @@
-// Every function here takes a horse's tracings, newest visit first.
+// `tracings` is always a horse's tracings, newest visit first.
 import { getLocationKey } from './geometry';
 
 /** Returns `[{locationKey, tracings}]`, in the order in which the locations first occur. */
@@ -25,6 +25,17 @@ export function selectLatestTracings(tracings) {
   const groups = groupByLocation(tracings);
   const group = groups.find(candidate => candidate.tracings.length > 1) ?? groups[0];
   return group ? selectLatestPair(group.tracings) : [];
+}
+
+/** Returns the first of `comparisons` that compares exactly `tracingIds`, in any order, or null. */
+export function findComparisonOf(comparisons, tracingIds) {
+  return (
+    comparisons.find(
+      comparison =>
+        comparison.tracingIds.length === tracingIds.length &&
+        tracingIds.every(id => comparison.tracingIds.includes(id)),
+    ) ?? null
+  );
 }
 
 /** Returns the ids in `tracingIds`, oldest first, with `baselineId` moved to the front. */

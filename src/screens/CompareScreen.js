@@ -2,18 +2,26 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
 import { PendingScreen, Screen } from '../components/Screen';
-import { useComparison } from '../data/hooks/comparisons';
+import { useHorseComparisons } from '../data/hooks/comparisons';
 import { useHorse } from '../data/hooks/horses';
 import { useHorseTracings } from '../data/hooks/tracings';
-import { orderTracingIds, selectLatestTracings } from '../domain/tracingSelection';
+import {
+  findComparisonOf,
+  orderTracingIds,
+  selectLatestTracings,
+} from '../domain/tracingSelection';
 import { ComparisonEditor } from './Compare/ComparisonEditor';
 
+/** Requested `tracingIds` that are already saved as a comparison open it, with its observation. */
 export function CompareScreen({ route }) {
   const { t } = useTranslation();
   const { horseId, comparisonId, tracingIds } = route.params;
-  const queries = [useHorse(horseId), useHorseTracings(horseId), useComparison(comparisonId)];
-  const [horse, horseTracings, savedComparison] = queries.map(query => query.data);
-  if (!horse || !horseTracings || (comparisonId && !savedComparison)) {
+  const queries = [useHorse(horseId), useHorseTracings(horseId), useHorseComparisons(horseId)];
+  const [horse, horseTracings, comparisons] = queries.map(query => query.data);
+  const savedComparison = comparisonId
+    ? comparisons?.find(({ id }) => id === comparisonId)
+    : findComparisonOf(comparisons ?? [], tracingIds ?? []);
+  if (!horse || !horseTracings || !comparisons || (comparisonId && !savedComparison)) {
     return <PendingScreen queries={queries} title={t('compare.title')} />;
   }
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addHorse, addTracing, addVisit } from '../../test/addRecords';
+import { addComparison, addHorse, addTracing, addVisit } from '../../test/addRecords';
 import { buildPoints } from '../../test/builders';
 import { renderScreen } from '../../test/renderScreen';
 import { setUpTestStore } from '../../test/setUpTestStore';
@@ -75,6 +75,36 @@ describe('with tracings 0, 4 and 10 mm down', () => {
       { mode: 'side', peakGapMm: 6, meanGapMm: 6, observation: 'Fuller on the left' },
     ]);
   });
+});
+
+test('tracings that are already saved as a comparison open it', async () => {
+  const earlier = await addDatedTracing('2026-07-12', 0);
+  const later = await addDatedTracing('2027-01-08', 10);
+  const tracingIds = [earlier.id, later.id];
+  await addComparison(store.repositories, { tracingIds, observation: 'Fuller on the left' });
+
+  await renderScreen('Compare', { horseId, tracingIds }, store);
+
+  expect(await screen.findByLabelText('Observation')).toHaveDisplayValue('Fuller on the left');
+});
+
+test('choosing another location does not overwrite the saved comparison', async () => {
+  const { id: comparisonId } = await addComparison(store.repositories, { horseId });
+  await addDatedTracing('2026-07-12', 0, { location: 'last_rib' });
+  await addDatedTracing('2027-01-08', 10, { location: 'last_rib' });
+  await renderScreen('Compare', { horseId, comparisonId }, store);
+
+  await pressButton('Choose tracings');
+  await pressControl('radio', 'Last rib');
+  await pressButton('Done');
+  await screen.findByLabelText('Peak gap: 10.0 mm');
+  await pressButton('Save comparison');
+  await screen.findByText('Comparison saved');
+
+  expect(await store.repositories.comparisons.listByHorse(horseId)).toMatchObject([
+    { location: 'last_rib' },
+    { location: 'withers' },
+  ]);
 });
 
 test('a visual-only comparison names the tracing to fix', async () => {

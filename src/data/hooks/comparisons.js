@@ -2,7 +2,6 @@ import { useDeleteMutation, useRecordQueryById, useSaveMutation } from './record
 
 export const useHorseComparisons = horseId =>
   useRecordQueryById('comparisons', 'listByHorse', horseId);
-export const useComparison = comparisonId => useRecordQueryById('comparisons', 'get', comparisonId);
 export const useSaveComparison = () => useSaveMutation('comparisons');
 export const useComparisonDeleteImpact = comparisonId =>
   useRecordQueryById('comparisons', 'getDeleteImpact', comparisonId);

@@ -15,7 +15,7 @@ import { useToast } from '../../components/ToastProvider';
 import { useRecordForm } from '../../components/useRecordForm';
 import { useSaveComparison } from '../../data/hooks/comparisons';
 import { createId } from '../../domain/createId';
-import { compareTracings } from '../../domain/geometry';
+import { compareTracings, getLocationKey } from '../../domain/geometry';
 import { COMPARISON_MODES } from '../../domain/validation/enums';
 import { notesSchema } from '../../domain/validation/fieldSchemas';
 import { formatLocation, joinDetails } from '../../i18n/format';
@@ -60,6 +60,16 @@ export function ComparisonEditor({ horse, horseTracings, savedComparison, initia
       navigation.goBack();
     },
   });
+
+  // A saved comparison and its observation are about one location, so another opens separately.
+  const selectTracings = selectedIds => {
+    const baseline = horseTracings.find(({ id }) => id === selectedIds[0]);
+    if (savedComparison && getLocationKey(baseline) !== getLocationKey(tracings[0])) {
+      navigation.push('Compare', { horseId: horse.id, tracingIds: selectedIds });
+    } else {
+      setTracingIds(selectedIds);
+    }
+  };
 
   const leaveDeletedComparison = () => {
     allowLeaving();
@@ -122,7 +132,7 @@ export function ComparisonEditor({ horse, horseTracings, savedComparison, initia
         <TracingPicker
           horseTracings={horseTracings}
           initialTracings={tracings}
-          onSelect={setTracingIds}
+          onSelect={selectTracings}
           onClose={() => setIsPickerOpen(false)}
         />
       ) : null}
