@@ -3,6 +3,7 @@ import { createId } from '../../domain/createId';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from '../../domain/validation/limits';
 import { createThumbnail } from './derivedImages';
 import { detectImageFormat } from './imageFormat';
+import { isImageTruncated } from './isImageTruncated';
 import { createPhotoPath } from './mediaPaths';
 import { storeMediaFile } from './pendingFiles';
 import { readPhotoMetadata } from './photoMetadata';
@@ -22,7 +23,7 @@ function assertPixelCount(pixelCount) {
   }
 }
 
-/** Refuses a file by its size and header, before any decoding. */
+/** Refuses a file by its size, header and end, before any decoding. */
 async function inspectPhotoFile(fileSystem, path) {
   const byteSize = await fileSystem.getByteSize(path);
   if (byteSize > MAX_PHOTO_BYTES) {
@@ -46,6 +47,9 @@ async function inspectPhotoFile(fileSystem, path) {
   }
   const { capturedAt, pixelCount } = await readPhotoMetadata(headerBytes);
   assertPixelCount(pixelCount);
+  if (await isImageTruncated(fileSystem, { path, byteSize, format, headerBytes })) {
+    throw new AppError('photoTruncated');
+  }
   return { byteSize, format, capturedAt };
 }
 

@@ -55,6 +55,19 @@ function createDatedJpeg(dateTime) {
   return Buffer.concat([start, payload, bytes.subarray(imageOffset)]);
 }
 
+/** Returns a JPEG with a complete second JPEG in a metadata segment, as cameras write. */
+function createJpegWithThumbnail() {
+  const bytes = createMarkedJpeg();
+  const start = Buffer.from([0xff, 0xd8, 0xff, 0xe2, 0, 0]);
+  start.writeUInt16BE(bytes.length + 2, 4);
+  return Buffer.concat([start, bytes, bytes.subarray(2)]);
+}
+
+test('accepts a motion photo, which has a video after its image', async () => {
+  const bytes = Buffer.concat([createJpegWithThumbnail(), Buffer.alloc(1_500_000, 1)]);
+  expect((await importBytes(bytes)).byteSize).toBe(bytes.length);
+});
+
 test('stores the file byte for byte', async () => {
   const bytes = createMarkedJpeg({ orientation: 6 });
   const { filePath } = await importBytes(bytes);
@@ -88,12 +101,20 @@ describe.each([
   ['an empty file', () => Buffer.alloc(0), 'photoUndecodable'],
   ['a text file', () => Buffer.from('Not a photo'), 'photoFormatUnsupported'],
   ['a HEIC file', () => Buffer.from('\0\0\0\x18ftypheic\0\0\0\0'), 'photoFormatHeic'],
-  ['a JPEG cut off in its header', () => createMarkedJpeg().subarray(0, 80), 'photoUndecodable'],
+  ['a JPEG cut off in its header', () => createMarkedJpeg().subarray(0, 80), 'photoTruncated'],
+  ['a JPEG cut off in its pixels', () => createMarkedJpeg().subarray(0, -20), 'photoTruncated'],
+  [
+    'a cut JPEG with a whole thumbnail',
+    () => createJpegWithThumbnail().subarray(0, -20),
+    'photoTruncated',
+  ],
+  ['a cut PNG', async () => (await convertJpeg('PNG')).subarray(0, -20), 'photoTruncated'],
+  ['a cut WebP', async () => (await convertJpeg('WEBP')).subarray(0, -20), 'photoTruncated'],
   ['a file over the byte limit', () => Buffer.alloc(MAX_PHOTO_BYTES + 1), 'photoFileTooLarge'],
   ['a JPEG over the pixel limit', () => createJpegDeclaring(8001), 'photoTooManyPixels'],
 ])('%s', (_, createBytes, expectedCode) => {
   test(`is refused with ${expectedCode} and leaves nothing behind`, async () => {
-    await expect(importBytes(createBytes())).rejects.toMatchObject({ code: expectedCode });
+    await expect(importBytes(await createBytes())).rejects.toMatchObject({ code: expectedCode });
     await expectNoFiles();
   });
 });
