@@ -1,6 +1,16 @@
 import { getLocationKey } from './geometry';
 
 /**
+ * Returns the id of the row that `tracing` belongs to among its visit's `measurements`: its own
+ * `measurementId` if that row has its location, else the first row that does, else null.
+ */
+export function findMeasurementId(measurements, tracing) {
+  const locationKey = getLocationKey(tracing);
+  const ids = measurements.filter(row => getLocationKey(row) === locationKey).map(row => row.id);
+  return ids.includes(tracing.measurementId) ? tracing.measurementId : (ids[0] ?? null);
+}
+
+/**
  * Returns the tracings and photos of `visit` that belong to the row `measurementId`, or to no row
  * if it is null. The photos include those that the tracings were made from, since one sheet can
  * hold several rows' curves. Each photo gets `isTraced`: whether it has a tracing at any location.

@@ -23,6 +23,20 @@ async function selectDrafts(database, conditionSql, params) {
 }
 
 /**
+ * Moves the drafts of `owner`, a tracing or a measurement, from its location to a new one, so that
+ * saving a draft does not undo the change. A draft that is already at another location stays there.
+ */
+export function relocateTracingDrafts(transaction, owner, { location, locationLabel = '' }) {
+  return transaction.execute(
+    `UPDATE drafts
+    SET content = json_set(content, '$.document.location', ?, '$.document.locationLabel', ?)
+    WHERE ? IN (id, content ->> '$.document.measurementId')
+      AND content ->> '$.document.location' = ?`,
+    [location, locationLabel, owner.id, owner.location],
+  );
+}
+
+/**
  * A draft is the unsaved state of a form, keyed by the id of the record that it will save. A
  * `visit` draft belongs to a horse and a `tracing` draft to a photo.
  */

@@ -1,7 +1,7 @@
 import { deleteRecord, findRecord, getFieldsSql, queryRecords, requireRecord } from './records';
 import { countReferences, findHorseId, NO_IMPACT, removeDanglingReferences } from './references';
 import { FRONT_TRACING_FIRST, NEWEST_VISIT_FIRST } from './sqlFragments';
-import { writeTracing } from './writeTracing';
+import { relocateTracing, writeTracing } from './writeTracing';
 
 /** Selects tracings with their visit's `horseId` and `visitDate` and their measurement's `method`. */
 export function selectDatedTracings(executor, clauseSql, params) {
@@ -46,7 +46,7 @@ export function createTracingRepository(database) {
     changeLocation: ({ tracingId, location, locationLabel }) =>
       database.runTransaction(async transaction => {
         const tracing = await requireRecord(transaction, 'tracings', tracingId);
-        return writeTracing(transaction, { ...tracing, location, locationLabel });
+        return relocateTracing(transaction, tracing, { location, locationLabel });
       }),
 
     async getDeleteImpact(tracingId) {

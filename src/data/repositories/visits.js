@@ -1,5 +1,8 @@
+import { createTimestampAfter } from '../../domain/createTimestampAfter';
 import { getLocationKey } from '../../domain/geometry';
 import { parseSavedRecord } from '../../domain/validation/recordSchemas';
+import { findMeasurementId } from '../../domain/visitMedia';
+import { relocateTracingDrafts } from './drafts';
 import { relinkPreviousVisits } from './previousVisits';
 import {
   deleteRecord,
@@ -19,7 +22,7 @@ import {
   selectComparisonsUsing,
 } from './references';
 import { createVisitQueries } from './visitQueries';
-import { writeTracing } from './writeTracing';
+import { relocateTracing, selectMeasurements } from './writeTracing';
 
 /** Makes `rows` the visit's rows of `tableName`, in order. Resolves to the saved records. */
 async function replaceRows(transaction, tableName, visitId, rows) {
@@ -44,24 +47,52 @@ async function updateTracingLocations(transaction, formerMeasurements, measureme
         id,
       ]);
       for (const tracing of tracings) {
-        await writeTracing(transaction, { ...tracing, location, locationLabel });
+        await relocateTracing(transaction, tracing, { location, locationLabel });
       }
+      await relocateTracingDrafts(transaction, former, { location, locationLabel });
     }
   }
+}
+
+/** A tracing that has no row joins the first of `measurements` at its location. */
+async function linkTracings(transaction, visitId, measurements) {
+  const tracings = await queryRows(
+    transaction,
+    'SELECT id, location, locationLabel FROM tracings WHERE visitId = ? AND measurementId IS NULL',
+    [visitId],
+  );
+  for (const tracing of tracings) {
+    await transaction.execute('UPDATE tracings SET measurementId = ? WHERE id = ?', [
+      findMeasurementId(measurements, tracing),
+      tracing.id,
+    ]);
+  }
+}
+
+/** Visits of one day sort by `createdAt`, so that of a new visit must be the latest of its day. */
+async function getNextCreatedAt(transaction, horseId, visitDate) {
+  const rows = await queryRows(
+    transaction,
+    'SELECT createdAt FROM visits WHERE horseId = ? AND visitDate = ?',
+    [horseId, visitDate],
+  );
+  return createTimestampAfter(rows.map(row => row.createdAt));
 }
 
 async function saveVisit(transaction, { measurements = [], adjustments = [], ...fields }) {
   const visitId = fields.id;
   const horseId = (await findHorseId(transaction, visitId)) ?? fields.horseId;
   await requireRecord(transaction, 'horses', horseId);
-  await upsertRecord(transaction, 'visits', parseSavedRecord('visits', { ...fields, horseId }));
+  const createdAt =
+    fields.createdAt ?? (await getNextCreatedAt(transaction, horseId, fields.visitDate));
+  const visit = parseSavedRecord('visits', { ...fields, horseId, createdAt });
+  await upsertRecord(transaction, 'visits', visit);
   await relinkPreviousVisits(transaction, horseId);
 
-  const formerMeasurements = await selectRecords(transaction, 'measurements', 'WHERE visitId = ?', [
-    visitId,
-  ]);
+  const formerMeasurements = await selectMeasurements(transaction, visitId);
   const savedMeasurements = await replaceRows(transaction, 'measurements', visitId, measurements);
   await updateTracingLocations(transaction, formerMeasurements, savedMeasurements);
+  await linkTracings(transaction, visitId, savedMeasurements);
   await replaceRows(transaction, 'adjustments', visitId, adjustments);
   await deleteRecord(transaction, 'drafts', visitId);
   return findRecord(transaction, 'visits', visitId);

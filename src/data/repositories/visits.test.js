@@ -57,6 +57,15 @@ describe('previousVisitId', () => {
     await addVisit(store.repositories, { id: 'b', horseId, createdAt: '2026-07-12T08:00:00Z' });
     expect(await getPreviousVisitIds(horseId)).toEqual(['b', null]);
   });
+
+  test('a second visit of one day follows the first after the clock was set back', async () => {
+    const { horseId } = await addVisit(store.repositories, {
+      id: 'first',
+      createdAt: '2999-01-01T00:00:00Z',
+    });
+    await addVisit(store.repositories, { horseId, createdAt: undefined });
+    expect(await getPreviousVisitIds(horseId)).toEqual(['first', null]);
+  });
 });
 
 describe('save', () => {
@@ -85,6 +94,14 @@ describe('save', () => {
     await addTracing(store.repositories, { visitId: id, measurementId: measurement.id });
     const visit = await editVisit(id, { measurements: [{ ...measurement, location: 'mid_back' }] });
     expect(visit.tracings).toMatchObject([{ location: 'mid_back', measurementId: measurement.id }]);
+  });
+
+  test('a row that is added later takes the tracings at its location', async () => {
+    const { visitId } = await addTracing(store.repositories, { location: 'mid_back' });
+    await addTracing(store.repositories, { visitId, location: 'last_rib' });
+    const measurements = [buildMeasurement({ id: 'row', location: 'mid_back' })];
+    const { tracings } = await editVisit(visitId, { measurements });
+    expect(tracings.map(tracing => tracing.measurementId)).toEqual(['row', null]);
   });
 
   test('deletes the draft of the visit', async () => {

@@ -1,5 +1,8 @@
+import { createTimestampAfter } from '../../domain/createTimestampAfter';
 import { compareTracings, getLocationKey, getTracingState } from '../../domain/geometry';
 import { parseSavedRecord } from '../../domain/validation/recordSchemas';
+import { findMeasurementId } from '../../domain/visitMedia';
+import { relocateTracingDrafts } from './drafts';
 import { findRecord, requireRecord, selectRecords, upsertRecord } from './records';
 import { findHorseId, selectComparisonsUsing } from './references';
 
@@ -10,16 +13,8 @@ function serializeGeometry(tracing) {
   return JSON.stringify([getLocationKey(tracing), points, placement, tracing.isMirrored]);
 }
 
-/** Keeps `tracing.measurementId` if that row has its location, else takes the first that does. */
-async function findMeasurementId(transaction, tracing) {
-  const measurements = await selectRecords(
-    transaction,
-    'measurements',
-    'WHERE visitId = ? ORDER BY id IS ? DESC, sortIndex',
-    [tracing.visitId, tracing.measurementId],
-  );
-  const locationKey = getLocationKey(tracing);
-  return measurements.find(measurement => getLocationKey(measurement) === locationKey)?.id ?? null;
+export function selectMeasurements(executor, visitId) {
+  return selectRecords(executor, 'measurements', 'WHERE visitId = ? ORDER BY sortIndex', [visitId]);
 }
 
 /** Resolves to the comparison's tracings, baseline first, and its gap fields computed from them. */
@@ -45,21 +40,25 @@ export async function writeTracing(transaction, fields) {
     formerTracing !== null && serializeGeometry(formerTracing) === serializeGeometry(tracing);
   const horseId = await findHorseId(transaction, visitId);
   const comparisons = await selectComparisonsUsing(transaction, horseId, [tracing.id]);
-  const editTime = Math.max(
-    Date.now(),
-    ...comparisons.map(({ updatedAt }) => Date.parse(updatedAt) + 1),
-  );
+  const editedAt = createTimestampAfter(comparisons.map(comparison => comparison.updatedAt));
+  const measurements = await selectMeasurements(transaction, visitId);
 
   const savedTracing = await upsertRecord(transaction, 'tracings', {
     ...tracing,
-    measurementId: await findMeasurementId(transaction, tracing),
+    measurementId: findMeasurementId(measurements, tracing),
     locationLabel: tracing.location === 'other' ? tracing.locationLabel : '',
     state: getTracingState(tracing),
-    updatedAt: isUnchanged ? formerTracing.updatedAt : new Date(editTime).toISOString(),
+    updatedAt: isUnchanged ? formerTracing.updatedAt : editedAt,
   });
   for (const comparison of comparisons) {
     const { gaps } = await computeGaps(transaction, comparison);
     await upsertRecord(transaction, 'comparisons', { ...comparison, ...gaps });
   }
   return savedTracing;
+}
+
+/** Gives a saved `tracing`, and its draft if it has one, another location. */
+export async function relocateTracing(transaction, tracing, { location, locationLabel }) {
+  await relocateTracingDrafts(transaction, tracing, { location, locationLabel });
+  return writeTracing(transaction, { ...tracing, location, locationLabel });
 }
