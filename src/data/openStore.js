@@ -1,6 +1,7 @@
 import { AppError } from '../domain/AppError';
 import { getAbsolutePath, MODEL_DIRECTORY, PHOTO_DIRECTORY } from './media/mediaPaths';
 import { deletePendingFiles } from './media/pendingFiles';
+import { deleteTemporaryPath, getSharedDirectory } from './media/temporaryFiles';
 import { migrateDatabase } from './migrations/migrateDatabase';
 import { createRepositories } from './repositories/createRepositories';
 
@@ -19,7 +20,7 @@ async function openDatabase(database) {
  */
 export async function openStore({ database, fileSystem }) {
   // First, because this can free the space that a migration needs.
-  await fileSystem.deletePath(`${fileSystem.cacheDirectory}/shared`);
+  await deleteTemporaryPath(fileSystem, getSharedDirectory(fileSystem));
   await openDatabase(database);
   const repositories = createRepositories(database);
   await fileSystem.makeDirectory(getAbsolutePath(fileSystem, PHOTO_DIRECTORY));

@@ -89,3 +89,16 @@ describe('clean-up after a kill', () => {
     expect(await store.fileSystem.exists(`${sharedDirectory}/report.pdf`)).toBe(false);
   });
 });
+
+test('the records open on a full disk', async () => {
+  const { id } = await addHorse(store.repositories);
+  store.fileSystem.setFreeBytes(0);
+  expect(await (await openStore(store)).horses.get(id)).toMatchObject({ id });
+});
+
+test('the records open although the shared files cannot be deleted', async () => {
+  const { id } = await addHorse(store.repositories);
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  store.fileSystem.deletePath = () => Promise.reject(new Error('EBUSY'));
+  expect(await (await openStore(store)).horses.get(id)).toMatchObject({ id });
+});

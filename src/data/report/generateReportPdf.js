@@ -1,17 +1,12 @@
 import { AppError } from '../../domain/AppError';
-import { createId } from '../../domain/createId';
 import { buildReportHtml } from '../../domain/report/buildReportHtml';
 import { getReportFileName } from '../../domain/report/getReportFileName';
 import { planReport } from '../../domain/report/planReport';
+import { throwIfAborted } from '../../domain/throwIfAborted';
+import { createSharedDirectoryPath } from '../media/temporaryFiles';
 import { embedPhotos } from './embedPhotos';
 import { loadReportContent } from './loadReportContent';
 import { loadReportResources } from './loadReportResources';
-
-function throwIfAborted(signal) {
-  if (signal?.aborted) {
-    throw new AppError('cancelled');
-  }
-}
 
 async function convertToPdf({ fileSystem, pdf }, html, { width, height }) {
   // The PDF is smaller than its HTML. iOS reports success even if it could not write the file.
@@ -44,8 +39,7 @@ async function writeReportPdf(services, reportId, { skia, signal, onProgress }) 
     if (pageCount !== plan.pageSvgs.length) {
       throw new AppError('reportConversionFailed', { pageCount, expected: plan.pageSvgs.length });
     }
-    // A directory per file lets each keep its readable name while an earlier one is being shared.
-    const outputDirectory = `${fileSystem.cacheDirectory}/shared/${createId()}`;
+    const outputDirectory = createSharedDirectoryPath(fileSystem);
     const fileName = getReportFileName(textFunctions.t, content);
     const path = `${outputDirectory}/${fileName}`;
     await fileSystem.makeDirectory(outputDirectory);
