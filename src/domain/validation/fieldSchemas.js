@@ -28,7 +28,9 @@ export const calendarDateSchema = z.iso.date('validation.dateInvalid');
 /** Normalises to UTC with milliseconds, so that stored datetimes sort as strings. */
 export const dateTimeSchema = z.iso
   .datetime({ offset: true, local: true, error: 'validation.dateInvalid' })
-  .transform(text => new Date(text).toISOString());
+  .transform(text => new Date(text).toISOString())
+  // An offset can move the year past 9999, which a later backup could not hold.
+  .pipe(z.iso.datetime('validation.dateInvalid'));
 
 export const ageYearsSchema = z
   .int('validation.ageRange')

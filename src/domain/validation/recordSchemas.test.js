@@ -47,3 +47,8 @@ test.each(['2026-02-30', '2026-2-3', '2026-02-03T00:00:00Z'])(
     );
   },
 );
+
+test('a datetime is refused if its UTC form would not be accepted again', () => {
+  const fields = { id: 'a', name: 'Bramble', createdAt: '9999-12-31T23:59:59-05:00' };
+  expect(recordSchemas.horses.safeParse(fields).success).toBe(false);
+});
