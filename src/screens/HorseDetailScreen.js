@@ -28,7 +28,7 @@ export function HorseDetailScreen({ route, navigation }) {
     return <PendingScreen queries={queries} />;
   }
 
-  const hero = <HorseHero horse={horse} tracings={tracings} />;
+  const hero = <HorseHero horse={horse} visits={visits} tracings={tracings} />;
   const widthHistory = (
     <WidthHistory
       tracings={tracings}

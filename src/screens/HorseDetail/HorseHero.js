@@ -13,19 +13,24 @@ import { Row, Stack } from '../../components/Stack';
 import { Stat } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { selectLatestTracings } from '../../domain/tracingSelection';
+import { getToday } from '../../domain/validation/calendarDate';
+import { findPreviousVisit } from '../../domain/visitFormValues';
 import { formatLocation, formatShortDate, joinDetails } from '../../i18n/format';
 import { darkColors, spacing } from '../../theme';
 
 /** The horse's latest contours, profile and figures, above its actions. */
-export function HorseHero({ horse, tracings }) {
+export function HorseHero({ horse, visits, tracings }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const horseId = horse.id;
   const hasVisits = horse.visitCount > 0;
+  const isFollowUp = findPreviousVisit(visits, getToday()) !== null;
   const age = horse.ageYears === null ? null : t('horseDetail.age', { count: horse.ageYears });
   const profile = joinDetails([horse.clientName, horse.breed, horse.colour, age]);
   const actions = [
-    { icon: Plus, label: t('horseDetail.newVisit'), routeName: 'VisitForm' },
+    ...(isFollowUp
+      ? [{ icon: Plus, label: t('horseDetail.newVisit'), routeName: 'VisitForm' }]
+      : []),
     { icon: Layers, label: t('horseDetail.compare'), routeName: 'Compare' },
     { icon: FileText, label: t('horseDetail.report'), routeName: 'ReportBuilder' },
   ];
@@ -50,8 +55,8 @@ export function HorseHero({ horse, tracings }) {
           </Row>
         ) : null}
         <Button
-          label={t(hasVisits ? 'horseDetail.followUp' : 'horseDetail.newVisit')}
-          onPress={() => navigation.navigate('VisitForm', { horseId, isFollowUp: hasVisits })}
+          label={t(isFollowUp ? 'horseDetail.followUp' : 'horseDetail.newVisit')}
+          onPress={() => navigation.navigate('VisitForm', { horseId, isFollowUp })}
         />
       </HeroCard>
       {hasVisits ? (
