@@ -1,9 +1,8 @@
 // The values of the visit form. They equal the record's fields, except that `valueMm` is text.
 import { createId } from './createId';
+import { SADDLE_FIELDS } from './saddleFields';
 import { LOCATIONS, METHODS } from './validation/enums';
 import { formatNumberInput } from './validation/parseNumber';
-
-export const SADDLE_FIELDS = ['saddleMake', 'saddleModel', 'saddleSize', 'treeWidth'];
 
 function getSaddleValues(visit) {
   return Object.fromEntries(SADDLE_FIELDS.map(field => [field, visit?.[field] ?? '']));

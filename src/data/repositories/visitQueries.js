@@ -1,8 +1,9 @@
 import { getLocationKey } from '../../domain/geometry';
+import { SADDLE_FIELDS } from '../../domain/saddleFields';
 import { getFieldsSql, queryRow, queryRows, selectRecords } from './records';
 import { FRONT_TRACING_FIRST, NEWEST_VISIT_FIRST } from './sqlFragments';
 
-const SADDLE_FIELDS = 'saddleMake, saddleModel, saddleSize, treeWidth';
+const SADDLE_COLUMNS = SADDLE_FIELDS.join(', ');
 
 /** The reads of the visit repository. */
 export function createVisitQueries(database) {
@@ -49,7 +50,7 @@ export function createVisitQueries(database) {
     listAdjustments: horseId =>
       queryRows(
         database,
-        `SELECT ${getFieldsSql('adjustments')}, visitDate, ${SADDLE_FIELDS}
+        `SELECT ${getFieldsSql('adjustments')}, visitDate, ${SADDLE_COLUMNS}
         FROM visits JOIN adjustments ON adjustments.visitId = visits.id
         WHERE horseId = ? ORDER BY performedAt DESC, ${NEWEST_VISIT_FIRST}, sortIndex`,
         [horseId],
@@ -62,7 +63,7 @@ export function createVisitQueries(database) {
     listSaddles: horseId =>
       queryRows(
         database,
-        `SELECT ${SADDLE_FIELDS} FROM (
+        `SELECT ${SADDLE_COLUMNS} FROM (
           SELECT *, row_number() OVER (
             PARTITION BY lower(saddleMake), lower(saddleModel), lower(saddleSize)
             ORDER BY ${NEWEST_VISIT_FIRST}

@@ -4,7 +4,7 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { Stack } from '../../components/Stack';
 import { FormTextField } from '../../components/TextField';
 import { useHorseSaddles } from '../../data/hooks/visits';
-import { SADDLE_FIELDS } from '../../domain/visitFormValues';
+import { SADDLE_FIELDS } from '../../domain/saddleFields';
 import { formatSaddle } from '../../i18n/format';
 import { FieldPair } from './FieldPair';
 

@@ -1,4 +1,5 @@
 import { formatMm, layoutContours } from '../../geometry';
+import { SADDLE_FIELDS } from '../../saddleFields';
 import { drawContours, SINGLE_CONTOUR_STROKE } from '../drawContours';
 import { createFigureBlocks, getColumnCount, getFigureSize } from '../figureBlocks';
 import { drawElement } from '../svg';
@@ -12,7 +13,6 @@ import {
 } from '../textBlocks';
 import { textStyles } from '../textStyles';
 
-const SADDLE_FIELDS = ['saddleMake', 'saddleModel', 'saddleSize', 'treeWidth'];
 const CONTOUR_COLUMN_COUNT = 3;
 const CONTOUR_ASPECT_RATIO = 1.7;
 const PHOTO_ASPECT_RATIO = 4 / 3;
