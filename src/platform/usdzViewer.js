@@ -12,8 +12,17 @@ const NO_CAPABILITIES = {
 const NativeModelView = requireNativeComponent('UsdzModelView');
 const NativeCaptureView = requireNativeComponent('UsdzCaptureView');
 
-function ModelView({ path, onLoad, onError, ...props }) {
-  return <NativeModelView path={path} onModelLoad={onLoad} onModelError={onError} {...props} />;
+/** Unlike `View`, a native component does not map `aria-label` itself. */
+function ModelView({ path, 'aria-label': label, onLoad, onError, ...props }) {
+  return (
+    <NativeModelView
+      path={path}
+      accessibilityLabel={label}
+      onModelLoad={onLoad}
+      onModelError={onError}
+      {...props}
+    />
+  );
 }
 
 /** The module's rejection codes are AppError codes. */

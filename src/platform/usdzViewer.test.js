@@ -98,3 +98,9 @@ test.each([
   fireEvent(screen.getByTestId('view'), eventName);
   expect(handler).toHaveBeenCalledTimes(1);
 });
+
+test('the view passes its label in the prop that the native side reads', () => {
+  const { ModelView } = createUsdzViewer();
+  render(<ModelView testID="view" path="/a.usdz" aria-label="Saddle" />);
+  expect(screen.getByTestId('view')).toHaveProp('accessibilityLabel', 'Saddle');
+});

@@ -56,7 +56,8 @@ export function AddPhotoMenu({ target, subject, pickPhoto }) {
   if (pickPhoto.isPending) {
     return (
       <ActivityIndicator
-        aria-label={t('visit.importing')}
+        accessible
+        accessibilityLabel={t('visit.importing')}
         color={colors.accent}
         style={styles.spinner}
       />
