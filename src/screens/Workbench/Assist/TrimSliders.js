@@ -4,33 +4,41 @@ import { Slider } from '../../../components/Slider';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { isVertical, MIN_KEPT_FRACTION } from '../../../domain/assist/trim';
+import { useTheme } from '../../../theme';
 
 const STEP = 0.005;
 
-/** One slider for each end of `suggestion`. Its value is the fraction trimmed from that end. */
+/** Less than the kept minimum, because a slider rejects a range of zero length. */
+const LIMIT_MARGIN = MIN_KEPT_FRACTION - STEP;
+
+/** One slider for each end of `suggestion`. Its track is coloured on the side that is kept. */
 export function TrimSliders({ suggestion, trim, dispatch }) {
+  const { colors } = useTheme();
   const [startSide, endSide] = isVertical(suggestion) ? ['top', 'bottom'] : ['left', 'right'];
   const moveEnd = (endName, fraction) => dispatch({ type: 'moveTrimEnd', endName, fraction });
   return (
     <View>
       <TrimSlider
         side={startSide}
+        trimmedFraction={trim.start}
         value={trim.start}
-        upperLimit={trim.end - MIN_KEPT_FRACTION}
+        upperLimit={trim.end - LIMIT_MARGIN}
+        minimumTrackTintColor={colors.outline}
+        maximumTrackTintColor={colors.accent}
         onValueChange={value => moveEnd('start', value)}
       />
       <TrimSlider
-        inverted
         side={endSide}
-        value={1 - trim.end}
-        upperLimit={1 - trim.start - MIN_KEPT_FRACTION}
-        onValueChange={value => moveEnd('end', 1 - value)}
+        trimmedFraction={1 - trim.end}
+        value={trim.end}
+        lowerLimit={trim.start + LIMIT_MARGIN}
+        onValueChange={value => moveEnd('end', value)}
       />
     </View>
   );
 }
 
-function TrimSlider({ side, ...sliderProps }) {
+function TrimSlider({ side, trimmedFraction, ...sliderProps }) {
   const { t } = useTranslation();
   const label = t(`assist.trim.${side}`);
   return (
@@ -46,7 +54,7 @@ function TrimSlider({ side, ...sliderProps }) {
         maxFontSizeMultiplier={1.4}
         style={styles.value}
       >
-        {t('assist.trim.amount', { percent: Math.round(100 * sliderProps.value) })}
+        {t('assist.trim.amount', { percent: Math.round(100 * trimmedFraction) })}
       </Text>
     </Row>
   );

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createGrip, dragRectangle, getCorners } from '../../../domain/assist/rectangle';
@@ -25,6 +25,17 @@ function findTrimEnd({ suggestion, trim, rectangle }, point, reach) {
   return startDistance < endDistance ? 'start' : 'end';
 }
 
+/** Returns the trim after its end `endName` follows a drag from `startPoint` to `point`. */
+function dragTrimEnd({ suggestion, trim }, endName, startPoint, point) {
+  'worklet';
+  const handle = getPointAt(suggestion, trim[endName]);
+  const { position } = projectOntoPolyline(suggestion, {
+    x: handle.x + point.x - startPoint.x,
+    y: handle.y + point.y - startPoint.y,
+  });
+  return moveTrimEnd(trim, endName, position / (suggestion.length - 1));
+}
+
 /**
  * Drags the rectangle and the trim ends on the UI thread, and dispatches once per gesture. Returns
  * `pointerHandlers` for the canvas and the shared values that it draws.
@@ -34,21 +45,30 @@ export function useAssistGestures({ rectangle, suggestion, trim }, imageSize, di
   const liveTrim = useSharedValue(trim);
   const focusPoint = useSharedValue(null);
   const drag = useSharedValue(null);
-  useEffect(() => liveRectangle.set(rectangle), [liveRectangle, rectangle]);
-  useEffect(() => liveTrim.set(trim), [liveTrim, trim]);
+  // The canvas takes new handlers only after a paint, so they read the state from a shared value.
+  const committed = useSharedValue({ rectangle, suggestion, trim });
+  useLayoutEffect(
+    () => committed.set({ rectangle, suggestion, trim }),
+    [committed, rectangle, suggestion, trim],
+  );
+  useLayoutEffect(() => liveRectangle.set(rectangle), [liveRectangle, rectangle]);
+  useLayoutEffect(() => liveTrim.set(trim), [liveTrim, trim]);
 
   const restoreState = () => {
     'worklet';
-    liveRectangle.set(rectangle);
-    liveTrim.set(trim);
+    liveRectangle.set(committed.get().rectangle);
+    liveTrim.set(committed.get().trim);
     focusPoint.set(null);
   };
 
   const onStart = (point, scale) => {
     'worklet';
     const reach = REACH_PT / scale;
-    const endName = findTrimEnd({ suggestion, trim, rectangle }, point, reach);
-    drag.set({ endName, grip: createGrip(rectangle, point, reach), hasMoved: false });
+    drag.set({
+      endName: findTrimEnd(committed.get(), point, reach),
+      grip: createGrip(committed.get().rectangle, point, reach),
+      hasMoved: false,
+    });
     return true;
   };
 
@@ -60,14 +80,13 @@ export function useAssistGestures({ rectangle, suggestion, trim }, imageSize, di
       liveRectangle.set(dragRectangle(grip, point, imageSize));
       return;
     }
-    const handle = getPointAt(suggestion, trim[endName]);
-    const { position } = projectOntoPolyline(suggestion, {
-      x: handle.x + point.x - grip.startPoint.x,
-      y: handle.y + point.y - grip.startPoint.y,
-    });
-    const nextTrim = moveTrimEnd(trim, endName, position / (suggestion.length - 1));
-    liveTrim.set(nextTrim);
-    focusPoint.set(getPointAt(suggestion, nextTrim[endName]));
+    const state = committed.get();
+    // A second finger can press Start again during the drag.
+    if (state.suggestion !== null) {
+      const nextTrim = dragTrimEnd(state, endName, grip.startPoint, point);
+      liveTrim.set(nextTrim);
+      focusPoint.set(getPointAt(state.suggestion, nextTrim[endName]));
+    }
   };
 
   const onEnd = (point, scale) => {
