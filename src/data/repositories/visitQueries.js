@@ -1,4 +1,4 @@
-import { getLocationKey } from '../../domain/geometry';
+import { getDistinctLocations } from '../../domain/geometry';
 import { SADDLE_FIELDS } from '../../domain/saddleFields';
 import { getFieldsSql, queryRow, queryRows, selectRecords } from './records';
 import { FRONT_TRACING_FIRST, NEWEST_VISIT_FIRST } from './sqlFragments';
@@ -85,10 +85,7 @@ export function createVisitQueries(database) {
         `${selectLabels('measurements')} UNION ${selectLabels('tracings')} ORDER BY visitDate DESC`,
         [horseId],
       );
-      const keys = rows.map(getLocationKey);
-      return rows
-        .filter((_, index) => keys.indexOf(keys[index]) === index)
-        .map(row => row.locationLabel);
+      return getDistinctLocations(rows).map(row => row.locationLabel);
     },
   };
 }

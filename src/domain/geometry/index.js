@@ -14,6 +14,6 @@ export { getDistinctMethods, isEditedSinceSaved } from './comparisonRecords';
 export { formatChangeMm, formatMm } from './formatMm';
 export { toAlignedFrame, toUprightFrame } from './frames';
 export { getGapMarker, layoutContours } from './layoutContours';
-export { getLocationKey, isNamedLocation } from './locations';
+export { getDistinctLocations, getLocationKey, isNamedLocation } from './locations';
 export { toSvgPath } from './svgPaths';
 export { getWidthRows, measureWidths } from './widths';

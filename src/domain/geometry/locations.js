@@ -10,3 +10,9 @@ export function getLocationKey({ location, locationLabel }) {
   }
   return `other:${(locationLabel ?? '').trim().normalize('NFC').toLowerCase()}`;
 }
+
+/** Returns the first of `records` at each location, in their original order. */
+export function getDistinctLocations(records) {
+  const keys = records.map(getLocationKey);
+  return records.filter((_, index) => keys.indexOf(keys[index]) === index);
+}

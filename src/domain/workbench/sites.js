@@ -1,5 +1,5 @@
 // A site is `{location, locationLabel, measurementId}`: where on the horse a tracing was taken.
-import { getLocationKey, isNamedLocation } from '../geometry';
+import { getDistinctLocations, getLocationKey, isNamedLocation } from '../geometry';
 import { LOCATIONS } from '../validation/enums';
 
 const NAMED_LOCATIONS = LOCATIONS.map(location => ({ location, locationLabel: '' })).filter(
@@ -11,8 +11,7 @@ export function listLocationChoices(labels) {
   const others = labels
     .filter(Boolean)
     .map(locationLabel => ({ location: 'other', locationLabel }));
-  const keys = others.map(getLocationKey);
-  return [...NAMED_LOCATIONS, ...others.filter((_, index) => keys.indexOf(keys[index]) === index)];
+  return [...NAMED_LOCATIONS, ...getDistinctLocations(others)];
 }
 
 /** Returns the site of a Measurement, or of a bare `{location, locationLabel}`. */
