@@ -42,10 +42,10 @@ function toImagePoint({ x, y }, angleRad) {
   const deltaX = (x - PAPER_SIZE.widthMm / 2) * PX_PER_MM;
   const deltaY = (y - PAPER_SIZE.heightMm / 2) * PX_PER_MM;
   const [cos, sin] = [Math.cos(angleRad), Math.sin(angleRad)];
-  const round = value => Math.round(value * 100) / 100;
+  const roundCoordinate = value => Math.round(value * 100) / 100;
   return {
-    x: round(PHOTO_SIZE.widthPx / 2 + deltaX * cos - deltaY * sin),
-    y: round(PHOTO_SIZE.heightPx / 2 + deltaX * sin + deltaY * cos),
+    x: roundCoordinate(PHOTO_SIZE.widthPx / 2 + deltaX * cos - deltaY * sin),
+    y: roundCoordinate(PHOTO_SIZE.heightPx / 2 + deltaX * sin + deltaY * cos),
   };
 }
 

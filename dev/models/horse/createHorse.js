@@ -6,7 +6,7 @@ import { simplifyParts } from '../geometry/simplifyParts';
 import { partitionSurface, shadeSurface } from '../geometry/surfaces';
 import { MATERIALS } from '../materials';
 import { MUSCLE_STROKES, torso } from './body';
-import { mane, tail } from './hair';
+import { getManeDistance, getTailDistance } from './hair';
 import { blazeField, eyeField, forelock, getHeadShade, head, HEAD_CENTER } from './head';
 import { legs } from './legs';
 
@@ -23,9 +23,9 @@ const plainBody = addFields(
 );
 const body = embossField(plainBody, Object.values(MUSCLE_STROKES));
 const skin = addFields(body, [[boundField(head, [-1.35, 1.4], [-0.7, 2.2]), 0.016]]);
-const hair = addFields(boundField(mane, [-0.95, 1.55], [0, 2.1]), [
+const hair = addFields(boundField(getManeDistance, [-0.95, 1.55], [0, 2.1]), [
   [boundField(forelock, [-1.05, 1.85], [-0.8, 2.1]), 0.01],
-  [boundField(tail, [1.05, 0.5], [1.5, 1.6]), 0.01],
+  [boundField(getTailDistance, [1.05, 0.5], [1.5, 1.6]), 0.01],
 ]);
 
 /** A bay's markings: black lower legs, and a coat that darkens along the topline and between muscles. */

@@ -14,7 +14,7 @@ const MANE_LENGTH = 0.14;
 const crestLine = createTube(CREST.map(([x, y]) => [x, y, 0, 0]));
 
 /** A pulled mane that lies on the left side of the neck, in locks. */
-export function mane(x, y, z) {
+export function getManeDistance(x, y, z) {
   const lockPhase = (x - 0.25 * y) * 85;
   const lock = 0.65 * Math.sin(lockPhase) + 0.35 * Math.sin(lockPhase * 0.43 + 1);
   const fullness = smoothstep(0.0, -0.3, x) * smoothstep(-0.95, -0.72, x);
@@ -37,7 +37,7 @@ const tailMass = createLoft([
   [1.385, 0.55, 1.465, 0.52, 0.025],
 ]);
 
-export function tail(x, y, z) {
+export function getTailDistance(x, y, z) {
   const strandPhase = Math.atan2(z, x - 1.39 + 0.06 * smoothstep(0.9, 1.35, y)) * 7 + y * 2;
   return tailMass(x, y, z) + 0.009 * Math.sin(strandPhase) * smoothstep(1.4, 1.1, y);
 }

@@ -72,19 +72,19 @@ export const createSaddleSurfaces = () => ({
  */
 export function assembleSaddle(surfaces, detail) {
   const scaleCount = count => Math.round(count * detail);
-  const simplify = (parts, triangleCount, options) =>
+  const simplifyToCount = (parts, triangleCount, options) =>
     simplifyParts(parts, {
       triangleCount: scaleCount(triangleCount),
       normalWeight: NORMAL_WEIGHT,
       ...options,
     });
-  const [panel] = simplify([surfaces.panel], 700);
-  const [flap] = simplify([surfaces.flap], 1200, { isUniform: true });
-  const [kneeRoll] = simplify([surfaces.kneeRoll], 400);
-  const [skirt] = simplify([surfaces.skirt], 700);
+  const [panel] = simplifyToCount([surfaces.panel], 700);
+  const [flap] = simplifyToCount([surfaces.flap], 1200, { isUniform: true });
+  const [kneeRoll] = simplifyToCount([surfaces.kneeRoll], 400);
+  const [skirt] = simplifyToCount([surfaces.skirt], 700);
 
   const leftParts = [
-    ...simplify(surfaces.seatParts, 1100).map(part => ({
+    ...simplifyToCount(surfaces.seatParts, 1100).map(part => ({
       ...part,
       ...MATERIALS.seatLeather,
       ...SEAT_PLACEMENT,

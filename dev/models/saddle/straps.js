@@ -3,7 +3,7 @@ import { createFractions, findRoot, lerp, resampleSpline } from '../geometry/cur
 import { createEllipseProfile, createStrapProfile, sweepProfile } from '../geometry/rings';
 import { mergeSurfaces } from '../geometry/surfaces';
 import { createDecal, FLAP_OUTER_LIFT } from './flap';
-import { backField, drapePoint } from './tree';
+import { getBackDistance, drapePoint } from './tree';
 
 const X_AXIS = [1, 0, 0];
 const Z_AXIS = [0, 0, 1];
@@ -86,7 +86,7 @@ export function createGirth() {
     const angle = (fraction * Math.PI) / 2;
     const x = lerp(0.125, 0.075, Math.sin(angle));
     const getPoint = radius => [x, axisY - radius * Math.sin(angle), radius * Math.cos(angle)];
-    return getPoint(findRoot(radius => backField(...getPoint(radius)) - 0.006, 0, 0.5));
+    return getPoint(findRoot(radius => getBackDistance(...getPoint(radius)) - 0.006, 0, 0.5));
   });
   return sweepProfile(path, X_AXIS, createEllipseProfile(0.048, 0.007, 6));
 }

@@ -4,7 +4,7 @@ import { blendIntersection, blendUnion } from '../geometry/fields';
 import { meshField } from '../geometry/meshField';
 import { createOutline, getOutlineDistance } from '../geometry/outlines';
 import { partitionSurface, splitSurface } from '../geometry/surfaces';
-import { backField, treeField } from './tree';
+import { getBackDistance, getTreeDistance } from './tree';
 
 const POMMEL_X = 0.035;
 const CANTLE_X = 0.515;
@@ -25,11 +25,11 @@ const SEAT_SECTIONS = [
 
 const getSeatSection = x => sampleSpline(SEAT_SECTIONS, (x - POMMEL_X) / (CANTLE_X - POMMEL_X));
 
-function seatField(x, y, z) {
+function getSeatDistance(x, y, z) {
   const [, camber, halfWidth] = getSeatSection(x);
   // The dish of the seat rises earlier at its sides.
   const [height] = getSeatSection(x + 1.2 * z * z * smoothstep(0.25, 0.42, x));
-  const treeDistance = treeField(x, y, z);
+  const treeDistance = getTreeDistance(x, y, z);
   const cushion = (y - height + camber * z * z) / Math.hypot(1.1, 2 * camber * z);
   const top = blendUnion(cushion, treeDistance - 0.03, 0.012);
   const front = POMMEL_X + 0.12 * (y - 1.68) - x;
@@ -46,7 +46,10 @@ function seatField(x, y, z) {
 /** Returns the left half of the `pommel`, `cantle` and `seat`: three regions of one solid. */
 export function createSeatParts() {
   const grid = { min: [0, 1.48, -4 * CELL_SIZE], max: [0.54, 1.78, 0.18], cellSize: CELL_SIZE };
-  const leftHalf = splitSurface(meshField(seatField, grid), vertex => -vertex.position[2]).inside;
+  const leftHalf = splitSurface(
+    meshField(getSeatDistance, grid),
+    vertex => -vertex.position[2],
+  ).inside;
   return partitionSurface(leftHalf, [
     { id: 'pommel', field: (x, y, z) => x - 0.105 + 3 * z * z },
     { id: 'cantle', field: (x, y, z) => 0.435 - 2.6 * z * z - x },
@@ -60,15 +63,19 @@ const SKIRT_OUTLINE = createOutline([
   [0.29, 1.532], [0.35, 1.55], [0.33, 1.66],
 ], 54);
 
-function skirtField(x, y, z) {
-  const sheet = Math.abs(treeField(x, y, z) - 0.0225) - 0.0045;
+function getSkirtDistance(x, y, z) {
+  const sheet = Math.abs(getTreeDistance(x, y, z) - 0.0225) - 0.0045;
   const outline = getOutlineDistance(SKIRT_OUTLINE, x, y);
   const seam = getSeatSection(x)[2] - 0.002 - z;
   return blendIntersection(sheet, Math.max(outline, seam), 0.004);
 }
 
 export const createSkirt = () =>
-  meshField(skirtField, { min: [0, 1.47, 0.05], max: [0.42, 1.68, 0.28], cellSize: CELL_SIZE });
+  meshField(getSkirtDistance, {
+    min: [0, 1.47, 0.05],
+    max: [0.42, 1.68, 0.28],
+    cellSize: CELL_SIZE,
+  });
 
 // prettier-ignore
 const PANEL_OUTLINE = createOutline([
@@ -78,8 +85,8 @@ const PANEL_OUTLINE = createOutline([
 
 const CHANNEL_HALF_WIDTH = 0.03;
 
-function panelField(x, y, z) {
-  const slab = blendIntersection(-backField(x, y, z), treeField(x, y, z), 0.012);
+function getPanelDistance(x, y, z) {
+  const slab = blendIntersection(-getBackDistance(x, y, z), getTreeDistance(x, y, z), 0.012);
   const outerEdge = z - 0.175 - 0.9 * Math.max(0.42 - x, 0) ** 1.5;
   const rear = x - 0.515 + 1.6 * z * z;
   const plan = blendIntersection(Math.max(CHANNEL_HALF_WIDTH - z, outerEdge), rear, 0.04);
@@ -88,4 +95,8 @@ function panelField(x, y, z) {
 }
 
 export const createPanel = () =>
-  meshField(panelField, { min: [-0.06, 1.22, 0.01], max: [0.55, 1.7, 0.32], cellSize: CELL_SIZE });
+  meshField(getPanelDistance, {
+    min: [-0.06, 1.22, 0.01],
+    max: [0.55, 1.7, 0.32],
+    cellSize: CELL_SIZE,
+  });

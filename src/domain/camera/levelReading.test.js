@@ -1,10 +1,14 @@
 import { measureTilt, updateLevelReading } from './levelReading';
 
-const sin = degrees => 9.81 * Math.sin((degrees * Math.PI) / 180);
-const cos = degrees => 9.81 * Math.cos((degrees * Math.PI) / 180);
+const getGravityAcross = degrees => 9.81 * Math.sin((degrees * Math.PI) / 180);
+const getGravityAlong = degrees => 9.81 * Math.cos((degrees * Math.PI) / 180);
 
 /** Flat over a sheet, with the right edge lowered by `degrees`. */
-const getFlatGravity = degrees => ({ x: sin(degrees), y: 0, z: -cos(degrees) });
+const getFlatGravity = degrees => ({
+  x: getGravityAcross(degrees),
+  y: 0,
+  z: -getGravityAlong(degrees),
+});
 
 /** Feeds a sample every 50 ms from 0 to `durationMs`, and returns the last reading. */
 function feedSamples(durationMs, getDegrees) {
@@ -17,10 +21,10 @@ function feedSamples(durationMs, getDegrees) {
 
 describe('measureTilt', () => {
   test.each([
-    ['flat', { x: 0, y: -sin(5), z: -cos(5) }],
-    ['upright', { x: 0, y: -cos(5), z: -sin(5) }],
-    ['upright', { x: sin(5), y: -cos(5), z: 0 }],
-    ['upright', { x: -cos(5), y: sin(5), z: 0 }],
+    ['flat', { x: 0, y: -getGravityAcross(5), z: -getGravityAlong(5) }],
+    ['upright', { x: 0, y: -getGravityAlong(5), z: -getGravityAcross(5) }],
+    ['upright', { x: getGravityAcross(5), y: -getGravityAlong(5), z: 0 }],
+    ['upright', { x: -getGravityAlong(5), y: getGravityAcross(5), z: 0 }],
   ])('measures 5 degrees from %s for %j', (pose, gravity) => {
     expect(measureTilt(gravity)).toMatchObject({ pose, tiltDegrees: expect.closeTo(5) });
   });
@@ -29,19 +33,37 @@ describe('measureTilt', () => {
     [44, 'flat'],
     [46, 'upright'],
   ])('at %i degrees the nearer pose is %s', (degrees, pose) => {
-    expect(measureTilt({ x: 0, y: -sin(degrees), z: -cos(degrees) }).pose).toBe(pose);
+    expect(
+      measureTilt({ x: 0, y: -getGravityAcross(degrees), z: -getGravityAlong(degrees) }).pose,
+    ).toBe(pose);
   });
 
   test('combines the tilt about both axes', () => {
-    const gravity = { x: sin(1.5), y: sin(1.5), z: -cos(1.5) };
+    const gravity = {
+      x: getGravityAcross(1.5),
+      y: getGravityAcross(1.5),
+      z: -getGravityAlong(1.5),
+    };
     expect(measureTilt(gravity).tiltDegrees).toBeCloseTo(2.12);
   });
 
   test.each([
     ['flat, left edge raised', getFlatGravity(3), { x: -3, y: 0 }],
-    ['flat, top edge raised', { x: 0, y: -sin(3), z: -cos(3) }, { x: 0, y: -3 }],
-    ['upright, left edge raised', { x: sin(3), y: -cos(3), z: 0 }, { x: -3, y: 0 }],
-    ['upright, aimed downwards', { x: 0, y: -cos(3), z: -sin(3) }, { x: 0, y: 3 }],
+    [
+      'flat, top edge raised',
+      { x: 0, y: -getGravityAcross(3), z: -getGravityAlong(3) },
+      { x: 0, y: -3 },
+    ],
+    [
+      'upright, left edge raised',
+      { x: getGravityAcross(3), y: -getGravityAlong(3), z: 0 },
+      { x: -3, y: 0 },
+    ],
+    [
+      'upright, aimed downwards',
+      { x: 0, y: -getGravityAlong(3), z: -getGravityAcross(3) },
+      { x: 0, y: 3 },
+    ],
   ])('places the bubble when %s', (description, gravity, { x, y }) => {
     expect(measureTilt(gravity).bubbleDegrees).toEqual({
       x: expect.closeTo(x),

@@ -14,16 +14,16 @@ function decodeArray(base64, ArrayType) {
   return new ArrayType(bytes.buffer);
 }
 
-const dequantize = (values, scale) => new Float32Array(values).map(value => value / scale);
+const dequantizeValues = (values, scale) => new Float32Array(values).map(value => value / scale);
 
 /** Returns the mesh stored in a file written by `npm run generate:models`. */
 export function decodeMesh({ parts, focus }) {
   return createMesh(
     parts.map(part => ({
       ...part,
-      positions: dequantize(decodeArray(part.positions, Int16Array), POSITION_SCALE),
-      normals: dequantize(decodeArray(part.normals, Int8Array), NORMAL_SCALE),
-      shades: dequantize(decodeArray(part.shades, Uint8Array), SHADE_SCALE),
+      positions: dequantizeValues(decodeArray(part.positions, Int16Array), POSITION_SCALE),
+      normals: dequantizeValues(decodeArray(part.normals, Int8Array), NORMAL_SCALE),
+      shades: dequantizeValues(decodeArray(part.shades, Uint8Array), SHADE_SCALE),
       indices: decodeArray(part.indices, Uint16Array),
     })),
     { focus },

@@ -2,18 +2,18 @@ import { truncateText, wrapText } from './wrapText';
 
 // Each code point is one unit wide, and a width of 11 holds 10 after the safety margin.
 const measureText = text => [...text].length;
-const wrap = text => wrapText(text, {}, 11, measureText);
+const wrapLines = text => wrapText(text, {}, 11, measureText);
 
 test('breaks at spaces', () => {
-  expect(wrap('left panel is low')).toEqual(['left panel', 'is low']);
+  expect(wrapLines('left panel is low')).toEqual(['left panel', 'is low']);
 });
 
 test('leaves a safety margin', () => {
-  expect(wrap('right panel')).toEqual(['right', 'panel']);
+  expect(wrapLines('right panel')).toEqual(['right', 'panel']);
 });
 
 test('breaks inside a word that is wider than a line', () => {
-  expect(wrap('a'.repeat(25))).toEqual(['a'.repeat(10), 'a'.repeat(10), 'a'.repeat(5)]);
+  expect(wrapLines('a'.repeat(25))).toEqual(['a'.repeat(10), 'a'.repeat(10), 'a'.repeat(5)]);
 });
 
 test.each([
@@ -21,23 +21,23 @@ test.each([
   ['an emoji with a skin tone', '👍🏽'],
   ['a joined emoji', '👩\u200d🌾'],
 ])('does not break inside %s', (_, cluster) => {
-  expect(wrap(`123456789${cluster}`)).toEqual(['123456789', cluster]);
+  expect(wrapLines(`123456789${cluster}`)).toEqual(['123456789', cluster]);
 });
 
 test.each(['\n', '\r\n', '\r', '\u2028'])('keeps the line break %j', lineBreak => {
-  expect(wrap(`one${lineBreak}two`)).toEqual(['one', 'two']);
+  expect(wrapLines(`one${lineBreak}two`)).toEqual(['one', 'two']);
 });
 
 test('reduces blank lines to one between paragraphs', () => {
-  expect(wrap('\n\none\n \n\n\ntwo\n\n\n')).toEqual(['one', '', 'two']);
+  expect(wrapLines('\n\none\n \n\n\ntwo\n\n\n')).toEqual(['one', '', 'two']);
 });
 
 test('treats tabs and control characters as spaces', () => {
-  expect(wrap('a\tb\u0000c')).toEqual(['a b c']);
+  expect(wrapLines('a\tb\u0000c')).toEqual(['a b c']);
 });
 
 test('gives blank text no lines', () => {
-  expect(wrap(' \n ')).toEqual([]);
+  expect(wrapLines(' \n ')).toEqual([]);
 });
 
 test.each([

@@ -5,7 +5,7 @@ const COARSE_COLOR_LEVEL_COUNT = 6;
 const MAX_PART_COUNT = COARSE_COLOR_LEVEL_COUNT ** 3;
 const NORMAL_DIRECTION_COUNT = 6;
 
-function concatenate(arrays) {
+function concatenateArrays(arrays) {
   const result = new Float32Array(arrays.reduce((total, array) => total + array.length, 0));
   let offset = 0;
   for (const array of arrays) {
@@ -137,8 +137,8 @@ function createPart(clusters, triangles, color) {
 export function simplifySurfaces(surfaces, maxTriangleCount) {
   const groups = groupByColor(surfaces);
   const orderedSurfaces = groups.flatMap(group => group.surfaces);
-  const positions = concatenate(orderedSurfaces.map(surface => surface.positions));
-  const normals = concatenate(orderedSurfaces.map(surface => surface.normals));
+  const positions = concatenateArrays(orderedSurfaces.map(surface => surface.positions));
+  const normals = concatenateArrays(orderedSurfaces.map(surface => surface.normals));
   const { cellKeys, keptTriangles } = clusterVertices(positions, maxTriangleCount);
   const clusters = { normals, cellKeys, cellCenters: getCellCenters(positions, cellKeys) };
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { createArch, getArchPoint } from '../../../test/createArch';
 import { appendPath } from './appendPath';
 
-const reverse = points => [...points].reverse();
+const reversePoints = points => [...points].reverse();
 const getXs = points => points.map(({ x }) => Math.round(x));
 
 test('a path starts an empty contour', () => {
@@ -11,7 +11,7 @@ test('a path starts an empty contour', () => {
 
 test('a path drawn towards the contour is joined at its nearest end', () => {
   const [left, right] = [createArch(5, 0, 0.4), createArch(5, 0.6, 1)];
-  expect(appendPath(left, reverse(right))).toEqual([...left, ...right]);
+  expect(appendPath(left, reversePoints(right))).toEqual([...left, ...right]);
 });
 
 test('a path before the start is prepended', () => {
@@ -39,8 +39,11 @@ test('taps extend the contour in the order of the line', () => {
 });
 
 test('points are not sorted by x', () => {
-  const rotate = points => points.map(({ x, y }) => ({ x: y, y: x }));
-  const [first, second] = [rotate(createArch(5, 0, 0.4)), rotate(createArch(5, 0.6, 1))];
+  const transposePoints = points => points.map(({ x, y }) => ({ x: y, y: x }));
+  const [first, second] = [
+    transposePoints(createArch(5, 0, 0.4)),
+    transposePoints(createArch(5, 0.6, 1)),
+  ];
   expect(appendPath(first, second)).toEqual([...first, ...second]);
 });
 
@@ -49,12 +52,12 @@ test('any two pieces of one line, in any direction, join without doubling back',
     .tuple(fc.integer({ min: 0, max: 90 }), fc.integer({ min: 10, max: 100 }), fc.boolean())
     .map(([start, length, isReversed]) => {
       const points = createArch(60, start / 100, Math.min(100, start + length) / 100);
-      return isReversed ? reverse(points) : points;
+      return isReversed ? reversePoints(points) : points;
     });
   fc.assert(
     fc.property(piece, piece, (contour, path) => {
       const xs = getXs(appendPath(contour, path));
-      const ascendingXs = xs[0] < xs.at(-1) ? xs : reverse(xs);
+      const ascendingXs = xs[0] < xs.at(-1) ? xs : reversePoints(xs);
       const inputXs = getXs([...contour, ...path]);
       expect(ascendingXs).toEqual([...xs].sort((first, second) => first - second));
       expect([ascendingXs[0], ascendingXs.at(-1)]).toEqual([

@@ -2,23 +2,23 @@ import { createArch, getArchPoint } from '../../../test/createArch';
 import { findBacktracks, trimBacktracks } from './backtracks';
 
 const arch = createArch(101);
-const trim = points => trimBacktracks(points, findBacktracks(points, null));
+const trimContour = points => trimBacktracks(points, findBacktracks(points, null));
 
 test('a clean contour has no backtrack in either direction', () => {
   expect([arch, [...arch].reverse()].flatMap(points => findBacktracks(points, null))).toEqual([]);
 });
 
 test('a hook at the end is trimmed', () => {
-  expect(trim([...arch, getArchPoint(0.99), getArchPoint(0.97)])).toEqual(arch);
+  expect(trimContour([...arch, getArchPoint(0.99), getArchPoint(0.97)])).toEqual(arch);
 });
 
 test('a hook at the start is trimmed and the true end is kept', () => {
-  expect(trim([getArchPoint(0.03), getArchPoint(0.015), ...arch])).toEqual(arch);
+  expect(trimContour([getArchPoint(0.03), getArchPoint(0.015), ...arch])).toEqual(arch);
 });
 
 test('a section that doubles back in the middle is trimmed', () => {
   const retraced = [getArchPoint(0.28), getArchPoint(0.27), getArchPoint(0.29)];
-  expect(trim([...arch.slice(0, 31), ...retraced, ...arch.slice(31)])).toEqual(arch);
+  expect(trimContour([...arch.slice(0, 31), ...retraced, ...arch.slice(31)])).toEqual(arch);
 });
 
 test('a tremor is not a backtrack', () => {

@@ -18,15 +18,16 @@ import {
 const imageSize = { width: 4000, height: 3000 };
 const site = { location: 'withers', locationLabel: '', measurementId: null };
 const traced = { ...createDocument(site, []), points: createArch(21, 0.1, 1) };
-const move = (document, field, position) => moveHandle(document, { field }, position, imageSize);
-const withOrigin = move(traced, 'alignOrigin', getArchPoint(0.5));
+const moveField = (document, field, position) =>
+  moveHandle(document, { field }, position, imageSize);
+const withOrigin = moveField(traced, 'alignOrigin', getArchPoint(0.5));
 const scale = { scalePx1: { x: 0, y: 0 }, scalePx2: { x: 200, y: 0 }, scaleLengthMm: 100 };
 const complete = confirmAlignment({
-  ...move(withOrigin, 'axisPx2', { x: 3500, y: 700 }),
+  ...moveField(withOrigin, 'axisPx2', { x: 3500, y: 700 }),
   ...scale,
 });
 const getUprightStart = document => toUprightFrame(confirmAlignment(document))[0];
-const approximate = ({ x, y }) => ({ x: expect.closeTo(x), y: expect.closeTo(y) });
+const expectClosePoint = ({ x, y }) => ({ x: expect.closeTo(x), y: expect.closeTo(y) });
 
 describe('the axis', () => {
   test('starts with its handles far apart', () => {
@@ -35,7 +36,7 @@ describe('the axis', () => {
 
   test('starts vertical on a sideways sheet', () => {
     const sideways = { ...traced, points: createArch(21).map(({ x, y }) => ({ x: y, y: x })) };
-    const { axisPx1, axisPx2 } = move(sideways, 'alignOrigin', { x: 650, y: 2000 });
+    const { axisPx1, axisPx2 } = moveField(sideways, 'alignOrigin', { x: 650, y: 2000 });
     expect(axisPx1.x).toBeCloseTo(axisPx2.x);
   });
 
@@ -43,12 +44,12 @@ describe('the axis', () => {
     const angle = fc.double({ min: -Math.PI, max: Math.PI, noNaN: true });
     fc.assert(
       fc.property(angle, fc.boolean(), fc.boolean(), (angleRad, isSwapped, isReversed) => {
-        const rotate = ({ x, y }) => ({
+        const rotatePoint = ({ x, y }) => ({
           x: x * Math.cos(angleRad) - y * Math.sin(angleRad),
           y: x * Math.sin(angleRad) + y * Math.cos(angleRad),
         });
-        const handles = [withOrigin.axisPx1, withOrigin.axisPx2].map(rotate);
-        const points = traced.points.map(rotate);
+        const handles = [withOrigin.axisPx1, withOrigin.axisPx2].map(rotatePoint);
+        const points = traced.points.map(rotatePoint);
         const [axisPx1, axisPx2] = isSwapped ? handles.reverse() : handles;
         const document = {
           ...traced,
@@ -74,22 +75,24 @@ describe('the axis', () => {
 
   test('keeps a confirmed direction when one handle is dragged past the other', () => {
     const position = { x: 3900, y: withOrigin.axisPx2.y };
-    expect(move(confirmAlignment(withOrigin), 'axisPx1', position).alignAngleRad).toBeCloseTo(0);
+    expect(moveField(confirmAlignment(withOrigin), 'axisPx1', position).alignAngleRad).toBeCloseTo(
+      0,
+    );
   });
 
   test('refuses a handle on top of the other', () => {
-    expect(move(withOrigin, 'axisPx1', withOrigin.axisPx2)).toBe(withOrigin);
+    expect(moveField(withOrigin, 'axisPx1', withOrigin.axisPx2)).toBe(withOrigin);
   });
 });
 
 test('flipping up/down changes only y', () => {
   const { x, y } = getUprightStart(complete);
-  expect(getUprightStart(flipUpDown(complete))).toEqual(approximate({ x, y: -y }));
+  expect(getUprightStart(flipUpDown(complete))).toEqual(expectClosePoint({ x, y: -y }));
 });
 
 test('flipping left/right changes only x', () => {
   const { x, y } = getUprightStart(complete);
-  expect(getUprightStart(flipLeftRight(complete))).toEqual(approximate({ x: -x, y }));
+  expect(getUprightStart(flipLeftRight(complete))).toEqual(expectClosePoint({ x: -x, y }));
 });
 
 test('unconfirmed values are saved as null', () => {
