@@ -1,20 +1,16 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
-/** Waits for the control with this accessible `name`, then presses it. */
+/** Waits until the control with this accessible `name` is enabled, then presses it. */
 export async function pressControl(role, name) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  // `fireEventAsync` would await the handler, which can itself be waiting for a confirmation.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 export function pressButton(name) {
   return pressControl('button', name);
-}
-
-/** Presses a button that asks for confirmation. `pressButton` would wait for the answer. */
-export async function pressGuardedButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => {
-    fireEvent.press(button);
-  });
 }
 
 export async function typeText(label, text) {

@@ -3,7 +3,7 @@ import { addHorse, addVisit } from '../../test/addRecords';
 import { buildMeasurement } from '../../test/builders';
 import { renderScreen } from '../../test/renderScreen';
 import { setUpTestStore } from '../../test/setUpTestStore';
-import { pressButton, pressControl, pressGuardedButton, typeText } from '../../test/userActions';
+import { pressButton, pressControl, typeText } from '../../test/userActions';
 
 const store = setUpTestStore();
 
@@ -56,7 +56,7 @@ test('removing a row with a value asks first, and keeps the other rows', async (
   const visit = await addVisit(store.repositories, { horseId: 'horse', measurements });
   await renderForm({ visitId: visit.id });
 
-  await pressGuardedButton('Remove measurement 1');
+  await pressButton('Remove measurement 1');
   await pressButton('Remove');
 
   expect((await saveVisit()).measurements).toMatchObject([{ id: 'kept', valueMm: 2 }]);
@@ -139,7 +139,7 @@ describe('drafts', () => {
     await interruptForm();
     await renderForm();
 
-    await pressGuardedButton('Start again');
+    await pressButton('Start again');
     await pressButton('Discard');
 
     await waitFor(() => expect(screen.getByLabelText('Notes')).toHaveDisplayValue(''));

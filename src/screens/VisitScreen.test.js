@@ -3,7 +3,7 @@ import { addComparison, addHorse, addTracing, addVisit } from '../../test/addRec
 import { buildMeasurement } from '../../test/builders';
 import { renderScreen } from '../../test/renderScreen';
 import { setUpTestStore } from '../../test/setUpTestStore';
-import { pressButton, pressControl, pressGuardedButton } from '../../test/userActions';
+import { pressButton, pressControl } from '../../test/userActions';
 
 const store = setUpTestStore();
 
@@ -44,7 +44,7 @@ test('the location of a tracing can be changed', async () => {
 
 test('deleting a tracing counts its comparisons first', async () => {
   await pressButton('Tracing options: Withers');
-  await pressGuardedButton('Delete tracing');
+  await pressButton('Delete tracing');
   expect(await screen.findByText(/also deletes 1 comparison/)).toBeVisible();
 
   await pressButton('Delete');
@@ -53,8 +53,8 @@ test('deleting a tracing counts its comparisons first', async () => {
 });
 
 test('moving the visit counts the comparisons that it breaks first', async () => {
-  await pressGuardedButton('Move to another horse');
-  await pressGuardedButton(/Fergus/);
+  await pressButton('Move to another horse');
+  await pressButton(/Fergus/);
   expect(await screen.findByText(/1 comparison with another visit of Bramble/)).toBeVisible();
 
   await pressButton('Move visit');
@@ -64,7 +64,7 @@ test('moving the visit counts the comparisons that it breaks first', async () =>
 });
 
 test('deleting the visit counts what goes with it first', async () => {
-  await pressGuardedButton('Delete visit');
+  await pressButton('Delete visit');
   expect(await screen.findByText(/1 photo, 1 tracing, 1 comparison/)).toBeVisible();
 
   await pressButton('Delete');
