@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDate, formatShortDate } from '../i18n/format';
@@ -9,8 +10,8 @@ import { ContourThumbnail } from './ContourThumbnail';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** A horse in a list, which opens that horse. */
-export function HorseRow({ horse }) {
+/** A horse in a list, which opens that horse. Its list renders on each keystroke and each write. */
+export const HorseRow = memo(function HorseRow({ horse }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, name, lastVisitDate, thumbnailPoints } = horse;
@@ -39,7 +40,7 @@ export function HorseRow({ horse }) {
       <Icon icon={ChevronRight} color="outline" size={18} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: 10 },

@@ -95,3 +95,13 @@ test('a horse without visits has nothing to report', async () => {
   await renderBuilder();
   expect(await screen.findByText(/Visits that you record/)).toBeOnTheScreen();
 });
+
+test('Select all includes the visits that stay collapsed', async () => {
+  for (let day = 1; day <= 7; day++) {
+    await addVisitOn(`2026-01-0${day}`);
+  }
+  await renderBuilder();
+  await pressButton('Select all: Visits');
+  expect(screen.getAllByRole('checkbox')).toHaveLength(5);
+  expect((await submitReport()).visitIds).toHaveLength(7);
+});

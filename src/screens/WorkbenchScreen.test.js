@@ -70,6 +70,15 @@ test('the next photo starts with the last length and unit', async () => {
   expect(screen.getByRole('tab', { name: 'cm' })).toBeSelected();
 });
 
+test('remembering the length does not read the horse’s tracings again', async () => {
+  await openTracing();
+  const listByHorse = jest.spyOn(store.repositories.tracings, 'listByHorse');
+  const getPreference = jest.spyOn(store.repositories.preferences, 'get');
+  await submitLength('30', 'cm');
+  await waitFor(() => expect(getPreference).toHaveBeenCalled());
+  expect(listByHorse).not.toHaveBeenCalled();
+});
+
 test('a reference under 200 px gets advice', async () => {
   await openTracing({ scalePx2: { x: 650, y: 800 } });
   await pressControl('tab', 'Scale');
@@ -163,6 +172,17 @@ test('Save and compare opens the comparison with the previous visit', async () =
   await openFollowUpTracing();
   await pressButton('Save and compare');
   expect(await screen.findByLabelText('Peak gap: 10.0 mm')).toBeOnTheScreen();
+});
+
+test('a tracing that was opened from Compare returns there', async () => {
+  const { repositories } = store;
+  const { id: horseId } = await addHorse(repositories);
+  await addTracing(repositories, { horseId });
+  await addTracing(repositories, { horseId, scaleLengthMm: null });
+  await renderScreen('Compare', { horseId }, store);
+  await pressButton(/^Open the tracing/);
+  await pressButton('Save tracing');
+  expect(await screen.findByRole('button', { name: 'Save comparison' })).toBeVisible();
 });
 
 test('a failed save is shown and keeps the edits', async () => {

@@ -33,14 +33,17 @@ export function useRecordQueryById(repositoryName, methodName, id) {
   );
 }
 
-/** `writeRecords(variables, services)` performs the write. The refresh is not awaited. */
-export function useRecordMutation(writeRecords) {
+/**
+ * `writeRecords(variables, services)` performs the write. The refresh is not awaited, and covers
+ * the queries whose keys start with `refreshedKeyParts`: all of them by default.
+ */
+export function useRecordMutation(writeRecords, refreshedKeyParts = []) {
   const services = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: variables => writeRecords(variables, services),
     onSuccess: () => {
-      refreshRecordQueries(queryClient);
+      refreshRecordQueries(queryClient, refreshedKeyParts);
     },
   });
 }

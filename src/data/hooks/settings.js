@@ -10,6 +10,9 @@ export const useFitterProfile = () =>
 export const useSaveFitterProfile = () => useSaveMutation('fitterProfile');
 export const usePreference = key => useRecordQueryById('preferences', 'get', key);
 export const useSetPreference = () =>
-  useRecordMutation(({ key, value }, { repositories }) => repositories.preferences.set(key, value));
+  useRecordMutation(
+    ({ key, value }, { repositories }) => repositories.preferences.set(key, value),
+    ['preferences'],
+  );
 export const useStorageUsed = () =>
   useRecordQuery(['storage'], ({ storage }) => storage.getUsedBytes());

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -47,7 +47,7 @@ export function VisitTimeline({ visits, header, footer }) {
   );
 }
 
-function VisitRow({ visit, newerDate }) {
+const VisitRow = memo(function VisitRow({ visit, newerDate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const saddle = formatSaddle(visit) || t('horseDetail.noSaddle');
@@ -68,4 +68,4 @@ function VisitRow({ visit, newerDate }) {
       onPress={() => navigation.navigate('Visit', { visitId: visit.id })}
     />
   );
-}
+});

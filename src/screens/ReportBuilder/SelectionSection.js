@@ -11,7 +11,10 @@ import { sizes } from '../../theme';
 
 const COLLAPSED_ITEM_COUNT = 5;
 
-/** A checklist of `items` (`{id, title, subtitle}`). A selected item is never collapsed away. */
+/**
+ * A checklist of `items` (`{id, title, subtitle}`). A selected item is collapsed away only while
+ * every item is selected, which spares rendering a long history.
+ */
 export function SelectionSection({ title, items, selectedIds, onChange, emptyMessage }) {
   const { t } = useTranslation();
   const [isShowingAll, setIsShowingAll] = useState(false);
@@ -19,7 +22,10 @@ export function SelectionSection({ title, items, selectedIds, onChange, emptyMes
   const isAllSelected = itemIds.every(id => selectedIds.includes(id));
   const bulkAction = isAllSelected ? 'selectNone' : 'selectAll';
   const visibleItems = items.filter(
-    (item, index) => isShowingAll || index < COLLAPSED_ITEM_COUNT || selectedIds.includes(item.id),
+    (item, index) =>
+      isShowingAll ||
+      index < COLLAPSED_ITEM_COUNT ||
+      (!isAllSelected && selectedIds.includes(item.id)),
   );
 
   function setSelected(changedId, isSelected) {
