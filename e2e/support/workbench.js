@@ -119,7 +119,7 @@ export async function dragThrough(page, [firstPoint, ...otherPoints]) {
 }
 
 /** Zooms in on `point` and taps it, which places the next handle or brings the nearest one there. */
-async function placeHandle(page, sheet, point) {
+export async function placeHandle(page, sheet, point) {
   const toPagePoint = await zoomTo(page, sheet, point, PLACING_ZOOM);
   await dragThrough(page, [toPagePoint(point)]);
 }
