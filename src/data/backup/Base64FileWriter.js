@@ -24,8 +24,9 @@ function decodeStrictly(fileSystem, base64) {
 }
 
 /**
- * Writes base64 that arrives in parts of any length to a file. `allocateFile(signatureBytes)`
- * resolves to that file as `{path, ...}`. Invalid input clears `isValid` and is not written.
+ * Writes base64 that arrives in parts of any length to a file, through the `WriteBehindQueue`
+ * `writes`. `allocateFile(signatureBytes)` resolves to that file as `{path, ...}`. Invalid input
+ * clears `isValid` and is not written.
  */
 export class Base64FileWriter {
   file = null;
@@ -34,7 +35,8 @@ export class Base64FileWriter {
   isValid = true;
   pendingText = '';
 
-  constructor(fileSystem, allocateFile) {
+  constructor(fileSystem, writes, allocateFile) {
+    this.writes = writes;
     this.fileSystem = fileSystem;
     this.allocateFile = allocateFile;
   }
@@ -49,6 +51,7 @@ export class Base64FileWriter {
   async end() {
     const base64 = this.pendingText.replace(LINE_BREAKS, '');
     await this.append(base64.padEnd(Math.ceil(base64.length / 4) * 4, '='));
+    await this.writes.flush();
   }
 
   async append(base64) {
@@ -65,7 +68,7 @@ export class Base64FileWriter {
       this.signatureBytes = bytes.slice(0, SIGNATURE_LENGTH);
       this.file = await this.allocateFile(this.signatureBytes);
     }
-    await this.fileSystem.appendBase64(this.file.path, base64);
+    await this.writes.enqueue(() => this.fileSystem.appendBase64(this.file.path, base64));
     this.byteSize += bytes.length;
   }
 }

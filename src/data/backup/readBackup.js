@@ -6,6 +6,7 @@ import { MAX_PHOTO_BYTES } from '../../domain/validation/limits';
 import { detectImageFormat } from '../media/imageFormat';
 import { Base64FileWriter } from './Base64FileWriter';
 import { parseBackupFile } from './parseBackupFile';
+import { WriteBehindQueue } from './WriteBehindQueue';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
@@ -44,6 +45,7 @@ async function getMediaErrorCode(fileSystem, writer, arrayName, { sha256, byteSi
 export async function readBackup(fileSystem, file, { allocateFile, signal, onProgress }) {
   const records = mapArrayNames(() => []);
   const properties = new Map();
+  const writes = new WriteBehindQueue();
   let writer = null;
 
   async function attachMedia(arrayName, { data, sha256, ...record }, number) {
@@ -59,12 +61,14 @@ export async function readBackup(fileSystem, file, { allocateFile, signal, onPro
     return { ...record, filePath: writer.file.filePath, byteSize: writer.byteSize };
   }
 
-  for await (const { events, doneBytes } of parseBackupFile(fileSystem, file, signal)) {
+  async function handleEvents(events) {
     for (const { type, key, value, text } of events) {
       if (type === 'property') {
         properties.set(key, parseBackupProperty(key, value));
       } else if (type === 'dataStart') {
-        writer = new Base64FileWriter(fileSystem, signature => allocateFile(key, signature));
+        writer = new Base64FileWriter(fileSystem, writes, signature =>
+          allocateFile(key, signature),
+        );
       } else if (type === 'dataPart') {
         await writer.write(text);
       } else if (ARRAY_NAMES.includes(key)) {
@@ -73,7 +77,15 @@ export async function readBackup(fileSystem, file, { allocateFile, signal, onPro
         records[key].push('data' in record ? await attachMedia(key, record, number) : record);
       }
     }
-    onProgress?.(doneBytes);
+  }
+
+  try {
+    for await (const { events, doneBytes } of parseBackupFile(fileSystem, file, signal)) {
+      await handleEvents(events);
+      onProgress?.(doneBytes);
+    }
+  } finally {
+    await writes.waitUntilIdle();
   }
 
   validateReferences(records);

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { SMALL_PRACTICE } from '../../../test/backup/buildPractice';
 import {
   checkAndRestore,
@@ -11,6 +12,7 @@ import { setUpTestStore } from '../../../test/setUpTestStore';
 import { listMediaFiles, readAllRows } from '../../../test/storeInspection';
 import { ARRAY_NAMES } from '../../domain/backup/backupFormat';
 import { selectSnapshot } from '../repositories/backup';
+import { CHUNK_BYTE_SIZE } from './fileJobs';
 
 const source = setUpTestStore();
 const target = setUpTestStore();
@@ -130,6 +132,23 @@ test('has every media file in its final location before the first insert', async
   };
   await restoreContent(target, document);
   expect(filesAtLastTransaction).toHaveLength(3);
+});
+
+test('leaves no file when it is cancelled during a slow write', async () => {
+  document.photos[0].data = 'A'.repeat(2 * CHUNK_BYTE_SIZE);
+  const controller = new AbortController();
+  const { appendBase64 } = target.fileSystem;
+  let slowWrite;
+  target.fileSystem.appendBase64 = (path, base64) => {
+    controller.abort();
+    slowWrite = setTimeout(100).then(() => appendBase64(path, base64));
+    return slowWrite;
+  };
+  const file = writeBackupText(target, document);
+  const restoring = checkAndRestore(target, file, { signal: controller.signal });
+  await expect(restoring).rejects.toThrow('backupCancelled');
+  await slowWrite;
+  expect(await listMediaFiles(target.fileSystem)).toEqual([]);
 });
 
 test('refuses to start without enough free space', async () => {

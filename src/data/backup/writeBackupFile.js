@@ -5,15 +5,17 @@ import {
 } from '../../domain/backup/serializeBackup';
 import { getAbsolutePath } from '../media/mediaPaths';
 import { CHUNK_BYTE_SIZE, markHandled, readChunks, throwIfAborted } from './fileJobs';
+import { WriteBehindQueue } from './WriteBehindQueue';
 
 /** Streams `contents` (see `serializeBackup`) to a new file at `path`. */
 export async function writeBackupFile(fileSystem, path, contents, { signal, onProgress }) {
+  const writes = new WriteBehindQueue();
   let pendingText = '';
   let writtenLength = 0;
 
   async function flushText() {
     throwIfAborted(signal);
-    await fileSystem.appendText(path, pendingText);
+    await writes.enqueue(() => fileSystem.appendText(path, pendingText));
     writtenLength += pendingText.length;
     pendingText = '';
     onProgress(writtenLength);
@@ -31,15 +33,20 @@ export async function writeBackupFile(fileSystem, path, contents, { signal, onPr
   }
 
   onProgress(0);
-  for (const segment of serializeBackup(contents)) {
-    if (typeof segment === 'string') {
-      pendingText += segment;
-    } else {
-      await writeMedia(segment);
+  try {
+    for (const segment of serializeBackup(contents)) {
+      if (typeof segment === 'string') {
+        pendingText += segment;
+      } else {
+        await writeMedia(segment);
+      }
+      if (pendingText.length >= CHUNK_BYTE_SIZE) {
+        await flushText();
+      }
     }
-    if (pendingText.length >= CHUNK_BYTE_SIZE) {
-      await flushText();
-    }
+    await flushText();
+    await writes.flush();
+  } finally {
+    await writes.waitUntilIdle();
   }
-  await flushText();
 }
