@@ -13,8 +13,8 @@ import { createSharing } from './sharing';
 import { createUsdzViewer } from './usdzViewer';
 
 /**
- * Metro evaluates an import at its first use, and the adapters use their libraries only inside
- * methods, so the camera, image and picker libraries cost nothing at start-up.
+ * Metro evaluates a named import at its first use, and the adapters use their libraries only inside
+ * methods, so those cost nothing at start-up. A default import is not deferred: use `import()`.
  */
 export function createPhoneServices() {
   const fileSystem = createFileSystem();

@@ -12,10 +12,15 @@ import {
   stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
-import BlobUtil from 'react-native-blob-util';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import { toFileUri } from './fileUris';
 import { getFreeBytes, rethrowWriteError } from './storageErrors';
+
+/** react-native-fs would transcode UTF-8 in JavaScript; blob-util does it natively. */
+async function appendText(path, text) {
+  const { default: BlobUtil } = await import('react-native-blob-util');
+  return BlobUtil.fs.appendFile(path, text, 'utf8').catch(rethrowWriteError);
+}
 
 async function deletePath(path) {
   if (await exists(path)) {
@@ -42,8 +47,7 @@ export function createFileSystem() {
     getByteSize: async path => (await stat(path)).size,
     readBase64: (path, position, length) => read(path, length, position, 'base64'),
     appendBase64: (path, base64) => appendFile(path, base64, 'base64').catch(rethrowWriteError),
-    // react-native-fs would transcode UTF-8 in JavaScript; blob-util does it natively.
-    appendText: (path, text) => BlobUtil.fs.appendFile(path, text, 'utf8').catch(rethrowWriteError),
+    appendText,
     decodeBase64: base64 => toByteArray(base64),
     encodeBase64: bytes => fromByteArray(bytes),
     copyFile: (sourcePath, destinationPath) =>

@@ -1,10 +1,9 @@
 import { MainBundlePath, readFile, readFileAssets } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
-import Pdf from 'react-native-pdf';
-import RNPrint from 'react-native-print';
 import { createTaskQueue } from '../domain/createTaskQueue';
 import { printColors } from '../theme/printColors';
+import { Pdf } from './pdfComponent';
 
 // iOS never settles if its web view fails to load. Android rejects by itself after 30 s.
 const CONVERSION_TIMEOUT_MS = 60000;
@@ -39,6 +38,11 @@ async function runConversion({ html, width, height }) {
   }
 }
 
+async function printFile({ path, jobName }) {
+  const { default: RNPrint } = await import('react-native-print');
+  return RNPrint.print({ filePath: path, jobName });
+}
+
 function PdfView({ path, zoom, maxZoom, style, onPageChange, onError }) {
   return (
     <Pdf
@@ -60,7 +64,7 @@ export function createPdf() {
   return {
     convertHtml: options => enqueueConversion(() => runConversion(options)),
     readFontBase64,
-    printFile: ({ path, jobName }) => RNPrint.print({ filePath: path, jobName }),
+    printFile,
     PdfView,
   };
 }

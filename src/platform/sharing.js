@@ -1,4 +1,3 @@
-import Share from 'react-native-share';
 import { toFileUri } from './fileUris';
 
 /**
@@ -6,6 +5,7 @@ import { toFileUri } from './fileUris';
  * directory and must outlive the call: the receiving app reads it later.
  */
 async function shareFile({ path, mimeType, title }) {
+  const { default: Share } = await import('react-native-share');
   const { success } = await Share.open({
     url: toFileUri(path),
     type: mimeType,
