@@ -44,7 +44,7 @@ async function addConnectedRecords(repositories) {
   await addClient(repositories, { id: 'client' });
   await addHorse(repositories, { id: 'otherHorse' });
   const { id: horseId } = await addHorse(repositories, { id: 'horse' });
-  const earlier = await addTracing(repositories, { horseId });
+  await addTracing(repositories, { id: 'earlier', horseId });
   const rows = {
     measurements: [buildMeasurement({ id: 'row' })],
     adjustments: [buildAdjustment()],
@@ -52,7 +52,7 @@ async function addConnectedRecords(repositories) {
   await addVisit(repositories, { id: 'visit', horseId, visitDate: '2027-01-08', ...rows });
   await addPhoto(repositories, { id: 'photo', visitId: 'visit', measurementId: 'row' });
   await addTracing(repositories, { id: 'tracing', photoId: 'photo' });
-  await addComparison(repositories, { id: 'comparison', tracingIds: [earlier.id, 'tracing'] });
+  await addComparison(repositories, { id: 'comparison', tracingIds: ['earlier', 'tracing'] });
   await addReport(repositories, {
     id: 'report',
     horseId,
@@ -87,7 +87,7 @@ const WRITES = {
     tracings.changeLocation({ tracingId: 'tracing', location: 'last_rib' }),
   'deleting a tracing': ({ tracings }) => tracings.delete('tracing'),
   'saving a comparison': ({ comparisons }) =>
-    comparisons.save({ id: 'new', horseId: 'horse', tracingIds: ['tracing', 'tracing'] }),
+    comparisons.save({ id: 'new', horseId: 'horse', tracingIds: ['earlier', 'tracing'] }),
   'deleting a comparison': ({ comparisons }) => comparisons.delete('comparison'),
   'deleting a report': ({ reports }) => reports.delete('report'),
   'renaming a model': ({ saddleModels }) => saddleModels.rename({ id: 'model', name: 'Renamed' }),

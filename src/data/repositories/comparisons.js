@@ -1,7 +1,12 @@
 import { isEditedSinceSaved } from '../../domain/geometry';
 import { parseSavedRecord } from '../../domain/validation/recordSchemas';
 import { deleteRecord, findRecord, getFieldsSql, queryRecords, upsertRecord } from './records';
-import { countReportsUsing, NO_IMPACT, removeDanglingReferences } from './references';
+import {
+  countReportsUsing,
+  NO_IMPACT,
+  removeDanglingReferences,
+  requireOwnedRecords,
+} from './references';
 import { selectDatedTracings } from './tracings';
 import { computeGaps } from './writeTracing';
 
@@ -36,6 +41,7 @@ async function selectSummaries(database, clauseSql, params) {
 
 async function saveComparison(transaction, fields) {
   const comparison = parseSavedRecord('comparisons', fields);
+  await requireOwnedRecords(transaction, 'tracings', comparison.tracingIds, comparison.horseId);
   const { tracings, gaps } = await computeGaps(transaction, comparison);
   // Never earlier than a tracing, so that saving clears "edited" after the clock was set back.
   const updatedAt = [comparison, ...tracings]

@@ -11,10 +11,12 @@ import {
 import { buildMeasurement, buildPoints } from '../../../test/builders';
 import { createTestStore } from '../../../test/createTestStore';
 import { listMediaFiles, readAllRows, writeTemporaryFile } from '../../../test/storeInspection';
+import { validateReferences } from '../../domain/backup/references';
 import { compareTracings } from '../../domain/geometry';
 import { addSaddleModel } from '../media/addSaddleModel';
 import { createPhotoPath } from '../media/mediaPaths';
 import { deleteReleasedFiles, storeMediaFile } from '../media/pendingFiles';
+import { selectSnapshot } from './backup';
 
 const FILE_BYTES = new Uint8Array([1, 2, 3]);
 
@@ -63,9 +65,13 @@ const CREATIONS = {
     tableName: 'tracings',
     async run({ repositories }, { id, visitId }, seed) {
       const { horseId } = await repositories.tracings.get(id);
-      const tracings = await repositories.tracings.listByHorse(horseId);
+      const horseTracings = await repositories.tracings.listByHorse(horseId);
+      const others = horseTracings.filter(tracing => tracing.id !== id);
+      if (others.length === 0) {
+        return;
+      }
       const comparison = await addComparison(repositories, {
-        tracingIds: [id, tracings[seed % tracings.length].id],
+        tracingIds: [id, others[seed % others.length].id],
       });
       await addReport(repositories, {
         horseId,
@@ -162,6 +168,7 @@ async function expectValidStore({ database, fileSystem, repositories }) {
   expect((await database.execute('PRAGMA foreign_key_check')).rows).toEqual([]);
   expect(await listMediaFiles(fileSystem)).toEqual(referencedPaths.sort());
   expect(rows.pendingFiles).toEqual([]);
+  validateReferences((await selectSnapshot(database)).records);
   for (const horse of rows.horses) {
     await expectValidHorse(repositories, horse.id);
   }

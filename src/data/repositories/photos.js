@@ -9,7 +9,12 @@ import {
   queryRows,
   requireRecord,
 } from './records';
-import { countReferences, NO_IMPACT, removeDanglingReferences } from './references';
+import {
+  countReferences,
+  NO_IMPACT,
+  removeDanglingReferences,
+  requireOwnedRecords,
+} from './references';
 import { NEWEST_VISIT_FIRST } from './sqlFragments';
 
 function findPhoto(executor, photoId) {
@@ -74,6 +79,14 @@ export function createPhotoRepository(database) {
       database.runTransaction(async transaction => {
         const photo = { ...parseSavedRecord('photos', fields), filePath: fields.filePath };
         await requireRecord(transaction, 'visits', photo.visitId);
+        if (photo.measurementId) {
+          await requireOwnedRecords(
+            transaction,
+            'measurements',
+            [photo.measurementId],
+            photo.visitId,
+          );
+        }
         await insertRecords(transaction, 'photos', [photo]);
         return photo;
       }),

@@ -1,4 +1,5 @@
 // Comparisons and reports hold ids in JSON arrays, which foreign keys do not cover.
+import { AppError } from '../../domain/AppError';
 import { queryRow, selectRecords } from './records';
 
 export const NO_IMPACT = {
@@ -13,6 +14,30 @@ export const NO_IMPACT = {
 export async function findHorseId(executor, visitId) {
   const row = await queryRow(executor, 'SELECT horseId FROM visits WHERE id = ?', [visitId]);
   return row?.horseId ?? null;
+}
+
+/** By table name, the condition that a record belongs to the horse or visit `?1`. */
+const OWNER_CONDITIONS = {
+  visits: 'horseId = ?1',
+  comparisons: 'horseId = ?1',
+  tracings: 'visitId IN (SELECT id FROM visits WHERE horseId = ?1)',
+  measurements: 'visitId = ?1',
+};
+
+/**
+ * Rejects with AppError('recordMissing') unless `ids` are distinct records of `tableName` that
+ * belong to `ownerId`. A backup that held any other reference would fail its verification.
+ */
+export async function requireOwnedRecords(executor, tableName, ids, ownerId) {
+  const { recordCount } = await queryRow(
+    executor,
+    `SELECT count(*) AS recordCount FROM ${tableName}
+    WHERE ${OWNER_CONDITIONS[tableName]} AND id IN (SELECT value FROM json_each(?2))`,
+    [ownerId, JSON.stringify(ids)],
+  );
+  if (recordCount !== ids.length) {
+    throw new AppError('recordMissing', { tableName, ids });
+  }
 }
 
 /**

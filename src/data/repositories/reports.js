@@ -1,5 +1,13 @@
 import { parseSavedRecord } from '../../domain/validation/recordSchemas';
 import { deleteRecord, findRecord, selectRecords, upsertRecord } from './records';
+import { requireOwnedRecords } from './references';
+
+async function saveReport(transaction, fields) {
+  const report = parseSavedRecord('reports', fields);
+  await requireOwnedRecords(transaction, 'visits', report.visitIds, report.horseId);
+  await requireOwnedRecords(transaction, 'comparisons', report.comparisonIds, report.horseId);
+  return upsertRecord(transaction, 'reports', report);
+}
 
 export function createReportRepository(database) {
   return {
@@ -10,10 +18,7 @@ export function createReportRepository(database) {
 
     get: reportId => findRecord(database, 'reports', reportId),
 
-    save: fields =>
-      database.runTransaction(transaction =>
-        upsertRecord(transaction, 'reports', parseSavedRecord('reports', fields)),
-      ),
+    save: fields => database.runTransaction(transaction => saveReport(transaction, fields)),
 
     delete: reportId =>
       database.runTransaction(async transaction => {
