@@ -28,7 +28,7 @@ export function createNodeServices() {
     usdzViewer: { getCapabilities: async () => USDZ_CAPABILITIES.none },
     datePicker: { DatePicker: () => null },
     haptics: { triggerSelection() {}, triggerSuccess() {} },
-    deviceLocale: { getCountry: () => 'GB', getLanguageTag: () => 'en-GB' },
+    deviceLocale: { getCountry: () => 'GB' },
     dispose() {
       database.close();
       rmSync(rootDirectory, { recursive: true, force: true });

@@ -3,13 +3,13 @@ import { AppError } from '../../src/domain/AppError';
 import { getResizedSize } from '../../src/domain/images/getResizedSize';
 import { loadCanvasKit } from './loadCanvasKit';
 
-function encodeRegion(canvasKit, image, { region, widthPx, heightPx, quality }) {
+function encodeJpeg(canvasKit, image, { widthPx, heightPx, quality }) {
   const surface = canvasKit.MakeSurface(widthPx, heightPx);
   const canvas = surface.getCanvas();
   canvas.clear(canvasKit.WHITE);
   canvas.drawImageRectOptions(
     image,
-    canvasKit.XYWHRect(region.x, region.y, region.width, region.height),
+    canvasKit.XYWHRect(0, 0, image.width(), image.height()),
     canvasKit.XYWHRect(0, 0, widthPx, heightPx),
     canvasKit.FilterMode.Linear,
     canvasKit.MipmapMode.Linear,
@@ -24,7 +24,7 @@ function encodeRegion(canvasKit, image, { region, widthPx, heightPx, quality }) 
 /** The `imageResizer` service over CanvasKit, whose decoder applies EXIF orientation. */
 export function createImageResizer(fileSystem) {
   return {
-    async resizeImage({ sourcePath, outputPath, maxSidePx, quality, cropRect }) {
+    async resizeImage({ sourcePath, outputPath, maxSidePx, quality }) {
       const canvasKit = await loadCanvasKit();
       const sourceBytes = await fs.readFile(sourcePath).catch(() => null);
       const image = sourceBytes && canvasKit.MakeImageFromEncoded(sourceBytes);
@@ -33,9 +33,8 @@ export function createImageResizer(fileSystem) {
       }
       const sourceWidthPx = image.width();
       const sourceHeightPx = image.height();
-      const region = cropRect ?? { x: 0, y: 0, width: sourceWidthPx, height: sourceHeightPx };
-      const size = getResizedSize(region, maxSidePx);
-      const jpegBytes = encodeRegion(canvasKit, image, { region, ...size, quality });
+      const size = getResizedSize({ width: sourceWidthPx, height: sourceHeightPx }, maxSidePx);
+      const jpegBytes = encodeJpeg(canvasKit, image, { ...size, quality });
       image.delete();
       await fileSystem.deletePath(outputPath);
       await fileSystem.appendBase64(outputPath, fileSystem.encodeBase64(jpegBytes));

@@ -1,8 +1,5 @@
 /** The `deviceLocale` service. `?locale=en-US` replaces the default, en-GB. */
 export function createDeviceLocale(searchParams) {
   const locale = new Intl.Locale(searchParams.get('locale') ?? 'en-GB');
-  return {
-    getCountry: () => locale.maximize().region,
-    getLanguageTag: () => locale.baseName,
-  };
+  return { getCountry: () => locale.maximize().region };
 }

@@ -1,8 +1,5 @@
-import { getCountry, getLocales } from 'react-native-localize';
+import { getCountry } from 'react-native-localize';
 
 export function createDeviceLocale() {
-  return {
-    getCountry: () => getCountry(),
-    getLanguageTag: () => getLocales()[0].languageTag,
-  };
+  return { getCountry: () => getCountry() };
 }

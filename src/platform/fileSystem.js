@@ -12,7 +12,7 @@ import {
   stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
-import { fromByteArray, toByteArray } from 'react-native-quick-base64';
+import { toByteArray } from 'react-native-quick-base64';
 import { toFileUri } from './fileUris';
 import { getFreeBytes, rethrowWriteError } from './storageErrors';
 
@@ -49,7 +49,6 @@ export function createFileSystem() {
     appendBase64: (path, base64) => appendFile(path, base64, 'base64').catch(rethrowWriteError),
     appendText,
     decodeBase64: base64 => toByteArray(base64),
-    encodeBase64: bytes => fromByteArray(bytes),
     copyFile: (sourcePath, destinationPath) =>
       copyFile(sourcePath, destinationPath).catch(rethrowWriteError),
     moveFile: (sourcePath, destinationPath) =>

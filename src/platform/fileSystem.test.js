@@ -1,6 +1,6 @@
 import * as nativeFs from '@dr.pogodin/react-native-fs';
 import BlobUtil from 'react-native-blob-util';
-import { fromByteArray, toByteArray } from 'react-native-quick-base64';
+import { toByteArray } from 'react-native-quick-base64';
 import { createFileSystem } from './fileSystem';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
@@ -20,7 +20,6 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 }));
 jest.mock('react-native-blob-util', () => ({ fs: { appendFile: jest.fn() } }));
 jest.mock('react-native-quick-base64', () => ({
-  fromByteArray: jest.fn(),
   toByteArray: jest.fn(),
 }));
 
@@ -45,7 +44,6 @@ test.each([
   ['readBase64', ['/a', 10, 3], nativeFs.read, ['/a', 3, 10, 'base64']],
   ['computeSha256', ['/a'], nativeFs.hash, ['/a', 'sha256']],
   ['decodeBase64', ['QQ=='], toByteArray, ['QQ==']],
-  ['encodeBase64', [Uint8Array.of(65)], fromByteArray, [Uint8Array.of(65)]],
 ])('%s passes the arguments of its native call', async (name, args, nativeCall, expectedArgs) => {
   nativeCall.mockResolvedValue('result');
   expect(await fileSystem[name](...args)).toBe('result');

@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { Images } from 'react-native-nitro-image';
 import { AppError } from '../domain/AppError';
 import { getResizedSize } from '../domain/images/getResizedSize';
-import { getUprightTransform, toStoredRect, transformSize } from '../domain/images/orientation';
+import { getUprightTransform, transformSize } from '../domain/images/orientation';
 import { rethrowWriteError } from './storageErrors';
 
 /** Covers the EXIF segment of a JPEG (at most 64 KiB) and any segment before it. */
@@ -48,13 +48,6 @@ async function loadStoredImage(path) {
   return consumeImage(image, () => image.cropAsync(0, 0, sidePx, sidePx));
 }
 
-function cropImage(image, { x, y, width, height }) {
-  if (width === image.width && height === image.height) {
-    return image;
-  }
-  return consumeImage(image, () => image.cropAsync(x, y, x + width, y + height));
-}
-
 /** At most halves per step: Android samples bilinearly, and a larger step breaks up thin lines. */
 async function downscaleImage(image, size) {
   if (image.width === size.width && image.height === size.height) {
@@ -84,14 +77,12 @@ function flattenImage(image) {
   });
 }
 
-async function loadResizedImage(fileSystem, { sourcePath, maxSidePx, cropRect }) {
+async function loadResizedImage(fileSystem, { sourcePath, maxSidePx }) {
   const { isJpeg, transform } = await readHeader(fileSystem, sourcePath);
   let image = await loadStoredImage(sourcePath);
   const sourceSize = transformSize(image, transform);
-  const region = cropRect ?? { x: 0, y: 0, ...sourceSize };
-  const { widthPx, heightPx } = getResizedSize(region, maxSidePx);
+  const { widthPx, heightPx } = getResizedSize(sourceSize, maxSidePx);
 
-  image = await cropImage(image, toStoredRect(region, sourceSize, transform));
   image = await downscaleImage(
     image,
     transformSize({ width: widthPx, height: heightPx }, transform),
@@ -108,7 +99,7 @@ async function loadResizedImage(fileSystem, { sourcePath, maxSidePx, cropRect })
   };
 }
 
-/** Writes upright JPEGs off the JavaScript thread. `cropRect` is in upright px; `quality` is 0-100. */
+/** Writes upright JPEGs off the JavaScript thread. `quality` is 0-100. */
 export function createImageResizer(fileSystem) {
   return {
     async resizeImage({ outputPath, quality, ...options }) {

@@ -19,19 +19,3 @@ export function getUprightTransform(exifOrientation) {
 export function transformSize({ width, height }, { clockwiseDegrees }) {
   return clockwiseDegrees % 180 === 0 ? { width, height } : { width: height, height: width };
 }
-
-/** Maps `uprightRect`, in an upright image of `uprightSize`, to stored pixels. */
-export function toStoredRect(uprightRect, uprightSize, { isMirrored, clockwiseDegrees }) {
-  let rect = uprightRect;
-  let size = uprightSize;
-  for (let undoneDegrees = 0; undoneDegrees < clockwiseDegrees; undoneDegrees += 90) {
-    rect = {
-      x: rect.y,
-      y: size.width - rect.x - rect.width,
-      width: rect.height,
-      height: rect.width,
-    };
-    size = { width: size.height, height: size.width };
-  }
-  return isMirrored ? { ...rect, x: size.width - rect.x - rect.width } : rect;
-}
