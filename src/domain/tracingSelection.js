@@ -1,17 +1,13 @@
 // `tracings` is always a horse's tracings, newest visit first.
 import { getLocationKey } from './geometry';
+import { groupBy } from './groupBy';
 
 /** Returns `[{locationKey, tracings}]`, in the order in which the locations first occur. */
 export function groupByLocation(tracings) {
-  const groups = new Map();
-  for (const tracing of tracings) {
-    const locationKey = getLocationKey(tracing);
-    if (!groups.has(locationKey)) {
-      groups.set(locationKey, { locationKey, tracings: [] });
-    }
-    groups.get(locationKey).tracings.push(tracing);
-  }
-  return [...groups.values()];
+  return [...groupBy(tracings, getLocationKey)].map(([locationKey, group]) => ({
+    locationKey,
+    tracings: group,
+  }));
 }
 
 /** Returns the latest of one location's tracings after its predecessor, if there is one. */

@@ -6,9 +6,10 @@ import {
   MAX_BACKUP_BYTE_SIZE,
 } from '../../domain/backup/backupFormat';
 import { collectRecords } from '../../domain/backup/inventory';
-import { createId } from '../../domain/createId';
+import { throwIfAborted } from '../../domain/throwIfAborted';
 import { toCalendarDate } from '../../domain/validation/calendarDate';
-import { assertFreeSpace, deleteTemporaryPath, throwIfAborted } from './fileJobs';
+import { createSharedDirectoryPath, deleteTemporaryPath } from '../media/temporaryFiles';
+import { assertFreeSpace } from './fileJobs';
 import { verifyBackupFile } from './verifyBackupFile';
 import { writeBackupFile } from './writeBackupFile';
 
@@ -45,7 +46,7 @@ export async function exportBackupFile(services, plan, fileIndex, { signal, onPr
 
   const set = getSet(plan, fileIndex);
   const name = getFileName(plan, set);
-  const directory = `${fileSystem.cacheDirectory}/shared/${createId()}`;
+  const directory = createSharedDirectoryPath(fileSystem);
   const path = `${directory}/${name}`;
   const counts = countRecords(records);
   const createOptions = state => ({

@@ -114,7 +114,7 @@ describe.each([
     }
     await expect(
       exportEverything(store, { signal: controller.signal, onProgress }),
-    ).rejects.toThrow('backupCancelled');
+    ).rejects.toThrow('cancelled');
     return { laterReadCount: readBase64.mock.calls.length };
   }
 

@@ -1,13 +1,8 @@
 import { AppError } from '../../domain/AppError';
+import { throwIfAborted } from '../../domain/throwIfAborted';
 
 /** Bytes per file call. A multiple of 3, so that base64 chunks concatenate without padding. */
 export const CHUNK_BYTE_SIZE = 768 * 1024;
-
-export function throwIfAborted(signal) {
-  if (signal?.aborted) {
-    throw new AppError('backupCancelled');
-  }
-}
 
 export async function assertFreeSpace(fileSystem, requiredByteSize) {
   const shortfallByteSize = requiredByteSize - (await fileSystem.getFreeBytes());
@@ -41,14 +36,5 @@ export async function* readChunks(fileSystem, { path, byteSize }, signal) {
     throwIfAborted(signal);
     pendingRead = startRead(chunk.endPosition);
     yield chunk;
-  }
-}
-
-/** Deletes `path` from the cache directory. A failure is logged and does not fail the job. */
-export async function deleteTemporaryPath(fileSystem, path) {
-  try {
-    await fileSystem.deletePath(path);
-  } catch (error) {
-    console.warn(`deletePath(${path}) failed.`, error);
   }
 }

@@ -1,7 +1,7 @@
 import { AppError } from '../../domain/AppError';
 import { createId } from '../../domain/createId';
+import { throwIfAborted } from '../../domain/throwIfAborted';
 import { getAbsolutePath } from '../media/mediaPaths';
-import { throwIfAborted } from './fileJobs';
 
 const PROBE_OPTIONS = { maxSidePx: 16, quality: 50 };
 

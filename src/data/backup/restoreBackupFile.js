@@ -2,11 +2,12 @@ import { countMissingFiles, countRecords } from '../../domain/backup/backupForma
 import { deriveFields } from '../../domain/backup/deriveFields';
 import { remapIds } from '../../domain/backup/references';
 import { createId } from '../../domain/createId';
+import { throwIfAborted } from '../../domain/throwIfAborted';
 import { detectImageFormat } from '../media/imageFormat';
 import { createModelPath, createPhotoPath, getAbsolutePath } from '../media/mediaPaths';
 import { deletePendingFiles } from '../media/pendingFiles';
 import { insertSnapshot } from '../repositories/backup';
-import { assertFreeSpace, throwIfAborted } from './fileJobs';
+import { assertFreeSpace } from './fileJobs';
 import { measurePhotos } from './measurePhotos';
 import { readBackup } from './readBackup';
 

@@ -146,7 +146,7 @@ test('leaves no file when it is cancelled during a slow write', async () => {
   };
   const file = writeBackupText(target, document);
   const restoring = checkAndRestore(target, file, { signal: controller.signal });
-  await expect(restoring).rejects.toThrow('backupCancelled');
+  await expect(restoring).rejects.toThrow('cancelled');
   await slowWrite;
   expect(await listMediaFiles(target.fileSystem)).toEqual([]);
 });

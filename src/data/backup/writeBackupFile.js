@@ -3,8 +3,9 @@ import {
   MEDIA_PREFIX,
   serializeBackup,
 } from '../../domain/backup/serializeBackup';
+import { throwIfAborted } from '../../domain/throwIfAborted';
 import { getAbsolutePath } from '../media/mediaPaths';
-import { CHUNK_BYTE_SIZE, markHandled, readChunks, throwIfAborted } from './fileJobs';
+import { CHUNK_BYTE_SIZE, markHandled, readChunks } from './fileJobs';
 import { WriteBehindQueue } from './WriteBehindQueue';
 
 /** Streams `contents` (see `serializeBackup`) to a new file at `path`. */

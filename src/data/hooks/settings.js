@@ -16,3 +16,10 @@ export const useSetPreference = () =>
   );
 export const useStorageUsed = () =>
   useRecordQuery(['storage'], ({ storage }) => storage.getUsedBytes());
+
+export const LAST_BACKUP_KEY = 'lastCompleteBackupAt';
+
+/** The ISO time of the last backup that covered every record and was saved, or null. */
+export function useLastBackupTime() {
+  return usePreference(LAST_BACKUP_KEY);
+}

@@ -2,17 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../services';
 import { exportBackupFile } from '../backup/exportBackupFile';
-import { deleteTemporaryPath } from '../backup/fileJobs';
-import { usePreference, useSetPreference } from './settings';
+import { deleteTemporaryPath } from '../media/temporaryFiles';
+import { LAST_BACKUP_KEY, useSetPreference } from './settings';
 import { useBackupJob } from './useBackupJob';
 
-const LAST_BACKUP_KEY = 'lastCompleteBackupAt';
 const MIME_TYPE = 'application/json';
-
-/** The ISO time of the last backup that covered every record and was saved, or null. */
-export function useLastBackupTime() {
-  return usePreference(LAST_BACKUP_KEY);
-}
 
 /** Makes and saves the files of an export plan one at a time. `plan` is null between exports. */
 export function useBackupExport() {

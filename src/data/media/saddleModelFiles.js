@@ -4,6 +4,7 @@ import { getModelName, getUsdzFileName, USDZ_MIME_TYPE } from '../../domain/usdz
 import { MAX_MODEL_BYTE_SIZE, validateUsdz } from '../../domain/usdz/validateUsdz';
 import { addSaddleModel } from './addSaddleModel';
 import { getAbsolutePath } from './mediaPaths';
+import { createSharedDirectoryPath } from './temporaryFiles';
 
 /** Returns the `file` argument of the functions in `domain/usdz`. */
 export function createFileReader(fileSystem, { path, byteSize }) {
@@ -58,7 +59,7 @@ export async function importSaddleModels(services) {
 /** Copies `model` under its own name, which the system dialogs take from the file. */
 async function createNamedCopy(fileSystem, model) {
   const sourcePath = await getModelPath(fileSystem, model);
-  const directory = `${fileSystem.cacheDirectory}/shared/${createId()}`;
+  const directory = createSharedDirectoryPath(fileSystem);
   const fileName = getUsdzFileName(model.name);
   const path = `${directory}/${fileName}`;
   await fileSystem.makeDirectory(directory);

@@ -1,5 +1,6 @@
 import { AppError } from '../AppError';
-import { createBundle, groupBy, sumByteSizes } from './inventory';
+import { groupBy } from '../groupBy';
+import { createBundle, sumByteSizes } from './inventory';
 
 const MIN_COMPARISON_TRACING_COUNT = 2;
 

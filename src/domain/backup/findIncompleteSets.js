@@ -1,4 +1,4 @@
-import { groupBy } from './inventory';
+import { groupBy } from '../groupBy';
 
 /** Returns `{id, pickedCount, fileCount}` for each set of which `files` holds only a part. */
 export function findIncompleteSets(files) {

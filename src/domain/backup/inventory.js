@@ -1,25 +1,13 @@
 // An entry is `{arrayName, record, byteSize}`. A bundle is `{entries, byteSize, clientEntry}`: the
 // entries that go into one file together, and the client that must accompany them. The client is
 // not part of `byteSize`, because several bundles of a file can share it.
+import { groupBy } from '../groupBy';
 import { ARRAY_NAMES, countRecords, mapArrayNames } from './backupFormat';
 import { dropExternalReferences, getOwningHorseId } from './references';
 import { measureEnvelope, measureRecord } from './serializeBackup';
 
 export function sumByteSizes(items) {
   return items.reduce((total, item) => total + item.byteSize, 0);
-}
-
-/** Returns a Map from each `getKey(item)` to its items, in their original order. */
-export function groupBy(items, getKey) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(item);
-  }
-  return groups;
 }
 
 export function createBundle(entries, clientEntry = null) {

@@ -2,9 +2,10 @@
 // `{bundles, byteSize}`, where `byteSize` is never below the size of the written file.
 import { AppError } from '../AppError';
 import { createId } from '../createId';
+import { groupBy } from '../groupBy';
 import { MAX_BACKUP_BYTE_SIZE } from './backupFormat';
 import { divideHorse } from './divideHorse';
-import { groupBy, measureBundles } from './inventory';
+import { measureBundles } from './inventory';
 
 function createPlan(inventory, bundleLists, { isComplete, dividedHorses = [] }) {
   return {

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/HeroCard';
 import { Row } from '../../components/Stack';
 import { Stat } from '../../components/Stat';
-import { useLastBackupTime } from '../../data/hooks/useBackupExport';
+import { useLastBackupTime } from '../../data/hooks/settings';
 import { getErrorMessage } from '../../i18n';
 import { formatShortDate } from '../../i18n/format';
 import { JobCard } from './JobCard';

@@ -9,7 +9,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { usePreference } from '../../data/hooks/settings';
+import { useLastBackupTime } from '../../data/hooks/settings';
 import { formatDate } from '../../i18n/format';
 import { spacing } from '../../theme';
 
@@ -31,7 +31,7 @@ function describeLastBackup(t, lastBackupAt, horseCount) {
 /** The tiles that lead to Clients, Models and Backup. */
 export function Shortcuts({ counts: { clientCount, horseCount } }) {
   const { t } = useTranslation();
-  const lastBackupAt = usePreference('lastCompleteBackupAt').data;
+  const lastBackupAt = useLastBackupTime().data;
   const clientDetail =
     clientCount > 0 ? t('counts.clientCount', { count: clientCount }) : t('horseList.noClients');
   return (
