@@ -11,13 +11,14 @@ const mediaFields = {
   sha256: z.hash('sha256').toLowerCase().nullish(),
 };
 
+const optionalSidePx = recordSchemas.photos.shape.widthPx.nullish();
+
 /** Dimensions are optional when there is an image to measure. */
 const photoSchema = recordSchemas.photos
-  .partial({ widthPx: true, heightPx: true })
-  .extend(mediaFields)
+  .extend({ ...mediaFields, widthPx: optionalSidePx, heightPx: optionalSidePx })
   .refine(({ data, widthPx }) => data !== null || widthPx, { path: ['widthPx'] })
   .refine(({ data, heightPx }) => data !== null || heightPx, { path: ['heightPx'] })
-  .refine(({ widthPx = 0, heightPx = 0 }) => widthPx * heightPx <= MAX_PHOTO_PIXELS, {
+  .refine(({ widthPx, heightPx }) => (widthPx ?? 0) * (heightPx ?? 0) <= MAX_PHOTO_PIXELS, {
     path: ['widthPx'],
   });
 
@@ -41,10 +42,13 @@ const ID_FIELDS = mapArrayNames(arrayName => ['id', ...Object.keys(REFERENCES[ar
 
 const stringifyId = id => (Number.isSafeInteger(id) ? String(id) : id);
 
-/** Accepts a space before the time and an offset without a colon, as other programs write them. */
+/** Accepts a space before the time, no seconds, and an offset without a colon. */
 function normalizeDateTime(value) {
   return typeof value === 'string'
-    ? value.replace(/^(\S{10}) /, '$1T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
+    ? value
+        .replace(/^(\S{10}) /, '$1T')
+        .replace(/(T\d\d:\d\d)(?!:)/, '$1:00')
+        .replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
     : value;
 }
 

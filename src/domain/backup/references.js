@@ -99,15 +99,15 @@ function createIdMaps() {
  */
 export function remapIds(records, createId, knownIdMaps = createIdMaps()) {
   const idMaps = mapArrayNames(arrayName => new Map(knownIdMaps[arrayName]));
-  const newRecords = mapArrayNames(arrayName =>
-    records[arrayName]
-      .filter(record => !idMaps[arrayName].has(record.id))
-      .map(record => {
-        const id = createId();
-        idMaps[arrayName].set(record.id, id);
-        return { ...record, id };
-      }),
-  );
+  const newRecords = mapArrayNames(arrayName => {
+    const unknownRecords = records[arrayName].filter(record => !idMaps[arrayName].has(record.id));
+    // Ids break ties between equal times, so ascending ones keep the file's order.
+    const ids = unknownRecords.map(() => createId()).sort();
+    return unknownRecords.map((record, index) => {
+      idMaps[arrayName].set(record.id, ids[index]);
+      return { ...record, id: ids[index] };
+    });
+  });
   return {
     records: mapReferences(newRecords, (arrayName, id) => idMaps[arrayName].get(id)),
     idMaps,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { AppError } from '../AppError';
+import { MAX_SCALE_LENGTH_MM, MIN_SCALE_LENGTH_MM } from '../geometry';
 import {
   ADJUSTMENT_KINDS,
   COMPARISON_MODES,
@@ -112,11 +113,12 @@ export const recordSchemas = {
       .max(MAX_TRACING_POINTS, 'validation.tooManyPoints'),
     scalePx1: optionalPoint,
     scalePx2: optionalPoint,
-    scaleLengthMm: withNullFallback(z.number()),
+    scaleLengthMm: withNullFallback(z.number().min(MIN_SCALE_LENGTH_MM).max(MAX_SCALE_LENGTH_MM)),
     alignOrigin: optionalPoint,
     alignAngleRad: withNullFallback(z.number()),
     isMirrored: withFallback(z.boolean(), false),
-    updatedAt: timestamp,
+    // The current time would mark the tracing's comparisons as edited.
+    updatedAt: withFallback(dateTimeSchema, new Date(0).toISOString()),
   }),
   comparisons: z
     .object({
