@@ -24,8 +24,8 @@ import { readGaps } from '../support/compare';
 import { expect, test } from '../support/test';
 import { addVisit, importPhoto } from '../support/visits';
 import {
-  align,
-  calibrate,
+  alignTracing,
+  calibrateTracing,
   dragThrough,
   EXPECTED,
   getCanvas,
@@ -82,8 +82,8 @@ test('two 12 MP sheets traced by rectangle alone give the expected gaps', async 
     await startTracing(page, getSheetPath(sheet), date);
     await suggestContour(page, sheet);
     await pressButton(page, 'Apply');
-    await calibrate(page, sheet);
-    await align(page, sheet);
+    await calibrateTracing(page, sheet);
+    await alignTracing(page, sheet);
   };
   await traceSheet(EXPECTED.sheets[0], '2025-07-12');
   await pressButton(page, 'Save tracing');

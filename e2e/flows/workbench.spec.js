@@ -9,7 +9,7 @@ import {
 } from '../support/app';
 import { expect, test } from '../support/test';
 import {
-  calibrate,
+  calibrateTracing,
   dragFinger,
   dragStylus,
   dragThrough,
@@ -110,7 +110,7 @@ test('a finger and a stylus each extend the contour', async ({ page }) => {
 
 test('a tracing in progress survives a relaunch', async ({ page }) => {
   await drawSingleStroke(page, SAMPLE_SHEET);
-  await calibrate(page, SAMPLE_SHEET);
+  await calibrateTracing(page, SAMPLE_SHEET);
   const pointCount = await readPointCount(page);
   await expect.poll(() => readStoredDrafts(page)).toContain('"scaleLengthMm":200');
 

@@ -4,7 +4,7 @@ import { captureState } from '../support/screenshots';
 import { expect, test } from '../support/test';
 import { openVisit } from '../support/visits';
 import {
-  calibrate,
+  calibrateTracing,
   dragThrough,
   drawSingleStroke,
   openSampleSheet,
@@ -51,7 +51,7 @@ test('a new tracing', async ({ page }) => {
 
   await pressButton(page, 'Undo');
   await pressButton(page, 'Undo');
-  await calibrate(page, SAMPLE_SHEET);
+  await calibrateTracing(page, SAMPLE_SHEET);
   await placeAlignment(page, SAMPLE_SHEET);
   await zoomTo(page, SAMPLE_SHEET);
   await captureState(page, 'workbench-align');

@@ -144,7 +144,7 @@ export async function drawSingleStroke(page, sheet, points = sheet.points) {
   return toPagePoint;
 }
 
-export async function calibrate(page, sheet) {
+export async function calibrateTracing(page, sheet) {
   await selectStep(page, 'Scale');
   await placeHandle(page, sheet, sheet.scalePx1);
   await placeHandle(page, sheet, sheet.scalePx2);
@@ -167,7 +167,7 @@ export async function placeAlignment(page, sheet) {
   }
 }
 
-export async function align(page, sheet) {
+export async function alignTracing(page, sheet) {
   await placeAlignment(page, sheet);
   await pressButton(page, 'Confirm');
   await pressButton(page, 'Yes, confirm');
@@ -178,8 +178,8 @@ export async function align(page, sheet) {
 export async function traceSheet(page, sheet) {
   await waitForPhoto(page);
   await drawContour(page, sheet);
-  await calibrate(page, sheet);
-  await align(page, sheet);
+  await calibrateTracing(page, sheet);
+  await alignTracing(page, sheet);
 }
 
 /** The sample practice's untraced photo, with the ruler and contour of its mid back sheet. */
