@@ -1,5 +1,6 @@
 // A rectangle is `{left, top, right, bottom}` in image px. A grip is what a drag holds:
 // `{rectangle, startPoint, horizontalEdge, verticalEdge}`, with neither edge for a move.
+import { clamp } from '../clamp';
 
 /** Returns the name of the edge among `edgeNames` that is within `reach` of `coordinate`, or null. */
 function findNearEdge(rectangle, edgeNames, coordinate, reach) {
@@ -45,11 +46,6 @@ export function createGrip(rectangle, point, reach) {
   };
 }
 
-function clampNumber(value, min, max) {
-  'worklet';
-  return Math.max(min, Math.min(max, value));
-}
-
 /** Returns the rectangle after `grip` is dragged to `point`, kept inside `imageSize`. */
 export function dragRectangle(grip, point, { width, height }) {
   'worklet';
@@ -58,8 +54,8 @@ export function dragRectangle(grip, point, { width, height }) {
   const deltaX = point.x - startPoint.x;
   const deltaY = point.y - startPoint.y;
   if (horizontalEdge === null && verticalEdge === null) {
-    const shiftX = clampNumber(deltaX, -left, width - right);
-    const shiftY = clampNumber(deltaY, -top, height - bottom);
+    const shiftX = clamp(deltaX, -left, width - right);
+    const shiftY = clamp(deltaY, -top, height - bottom);
     return {
       left: left + shiftX,
       top: top + shiftY,
@@ -68,10 +64,10 @@ export function dragRectangle(grip, point, { width, height }) {
     };
   }
   const xs = ['left', 'right'].map(name =>
-    clampNumber(rectangle[name] + (name === horizontalEdge ? deltaX : 0), 0, width),
+    clamp(rectangle[name] + (name === horizontalEdge ? deltaX : 0), 0, width),
   );
   const ys = ['top', 'bottom'].map(name =>
-    clampNumber(rectangle[name] + (name === verticalEdge ? deltaY : 0), 0, height),
+    clamp(rectangle[name] + (name === verticalEdge ? deltaY : 0), 0, height),
   );
   return {
     left: Math.min(xs[0], xs[1]),

@@ -1,15 +1,11 @@
 // A transform maps image px to screen pt: `screen = image * scale + offset`.
 // A layout is `{canvasSize: {width, height}, imageSize: {width, height}}`.
+import { clamp } from '../clamp';
 
 /** Screen pt per image px at the greatest zoom. */
 const MAX_SCALE = 4;
 /** The height taken by the buttons that float over the canvas's lower edge. */
 const BUTTON_CLEARANCE_PT = 68;
-
-function clamp(value, min, max) {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 function getFitScale({ canvasSize, imageSize }) {
   'worklet';
