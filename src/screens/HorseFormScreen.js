@@ -40,8 +40,10 @@ function HorseForm({ horse, navigation }) {
 
   const leaveDeletedHorse = () => {
     allowLeaving();
-    // Removes this form and the deleted horse's own screen below it.
-    navigation.pop(2);
+    // The horse can be in the stack twice, if it was opened again through its client.
+    const { routes } = navigation.getState();
+    const firstIndex = routes.findIndex(({ params }) => params?.horseId === horseId);
+    navigation.pop(routes.length - firstIndex);
   };
 
   return (

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addHorse } from '../../test/addRecords';
+import { addClient, addHorse } from '../../test/addRecords';
 import { renderScreen } from '../../test/renderScreen';
 import { setUpTestStore } from '../../test/setUpTestStore';
 import { pressButton, typeText } from '../../test/userActions';
@@ -45,4 +45,18 @@ test('an age of 0 is shown for editing', async () => {
   await renderScreen('HorseForm', { horseId: horse.id }, store);
 
   expect(await screen.findByLabelText('Age')).toHaveDisplayValue('0');
+});
+
+test('deleting a horse leaves every one of its screens', async () => {
+  const client = await addClient(store.repositories, { name: 'Harriet Cole' });
+  const horse = await addHorse(store.repositories, { clientId: client.id });
+  await renderScreen('HorseDetail', { horseId: horse.id }, store);
+  await pressButton(/^Harriet Cole/);
+  await pressButton(/^Bramble/);
+  await pressButton('Edit horse');
+
+  await pressButton('Delete horse');
+  await pressButton('Delete');
+
+  expect(await screen.findByRole('heading', { name: 'Horses' })).toBeVisible();
 });
