@@ -24,6 +24,7 @@ export function MediaCard({ visit, measurement }) {
   const { photos, tracings } = selectMeasurementMedia(visit, measurementId ?? null);
   const subject = measurement ? formatLocation(measurement) : null;
   const hasTiles = photos.length > 0;
+  const isRowUntraced = Boolean(measurement) && tracings.length === 0;
   const hasMenu = Boolean(measurement) && hasTiles;
   const canReusePhoto = Boolean(measurement) && !hasTiles && visit.photos.length > 0;
   const photoControls = { target: { visitId: visit.id, measurementId }, subject, pickPhoto };
@@ -46,7 +47,9 @@ export function MediaCard({ visit, measurement }) {
           {photos.map(photo => (
             <Fragment key={photo.id}>
               <PhotoTile photo={photo} subject={subject} />
-              {photo.isTraced ? null : <TraceTile photo={photo} subject={subject} />}
+              {photo.isTraced && !isRowUntraced ? null : (
+                <TraceTile photo={photo} subject={subject} />
+              )}
             </Fragment>
           ))}
           {tracings.map(tracing => (
