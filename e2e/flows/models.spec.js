@@ -7,6 +7,7 @@ import {
   getVisibleText,
   pressButton,
 } from '../support/app';
+import { countCommits } from '../support/commits';
 import {
   dragViewer,
   explodeFully,
@@ -58,15 +59,7 @@ test('explode and transparency change the saddle, and Reset restores it', async 
 });
 
 test('dragging and pinching move the camera without a React render', async ({ page }) => {
-  await page.addInitScript(() => {
-    window.commitCount = 0;
-    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
-      supportsFiber: true,
-      inject: () => 1,
-      onCommitFiberRoot: () => window.commitCount++,
-    };
-  });
-  const readCommitCount = () => page.evaluate(() => window.commitCount);
+  const readCommitCount = await countCommits(page);
   await openModels(page);
   const initial = await readSettledViewer(page);
   const initialCommitCount = await readCommitCount();

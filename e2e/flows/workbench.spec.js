@@ -7,6 +7,7 @@ import {
   openApp,
   pressButton,
 } from '../support/app';
+import { countCommits } from '../support/commits';
 import { expect, test } from '../support/test';
 import {
   calibrateTracing,
@@ -82,6 +83,23 @@ test('acceptance 5: 100 mm over 200 px calibrates to 0.5 mm/px', async ({ page }
 
   await expect(getVisibleText(page, /^Calibrated$/)).toBeVisible();
   await expect(getVisibleText(page, '0.5 mm/px')).toBeVisible();
+});
+
+test('a stroke is drawn without a React render until it ends', async ({ page }) => {
+  const readCommitCount = await countCommits(page);
+  await openSampleSheet(page);
+  const pagePoints = SAMPLE_SHEET.points.map(await zoomTo(page, SAMPLE_SHEET));
+  await page.mouse.move(pagePoints[0].x, pagePoints[0].y);
+  await page.mouse.down();
+  const initialCommitCount = await readCommitCount();
+
+  for (const { x, y } of pagePoints) {
+    await page.mouse.move(x, y);
+  }
+
+  expect(await readCommitCount()).toBe(initialCommitCount);
+  await page.mouse.up();
+  await expect.poll(readCommitCount).toBeGreaterThan(initialCommitCount);
 });
 
 test('a nudge moves the selected point by one image px', async ({ page }) => {
