@@ -2,5 +2,4 @@ export { darkColors } from './colors';
 export { sizes, spacing } from './dimensions';
 export { getSeriesStyle } from './seriesStyles';
 export { createThemedStyles, ThemeScope, useTheme } from './ThemeScope';
-export { fontFamilies } from './typography';
 export { useIsExpanded } from './useIsExpanded';

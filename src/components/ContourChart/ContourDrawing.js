@@ -1,9 +1,8 @@
+import { Canvas, Circle, DashPathEffect, Path } from '@shopify/react-native-skia';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
 import { darkColors, getSeriesStyle, spacing, ThemeScope } from '../../theme';
 import { Text } from '../Text';
-import { SeriesPath } from './SeriesPath';
 
 /** The space between the contours and the edge of a drawing. */
 export const DRAWING_PADDING = 28;
@@ -18,29 +17,45 @@ export function ContourDrawing({ layout, box, contourIndex, gapMarker }) {
   const getStyle = index => getSeriesStyle(index, contours.length);
   return (
     <View style={styles.drawing}>
-      <Svg width={box.width} height={box.height}>
-        {grid ? <Path d={grid.path} stroke={darkColors.surface} /> : null}
+      <Canvas style={{ width: box.width, height: box.height }}>
+        {grid ? <Stroke path={grid.path} color={darkColors.surface} width={1} /> : null}
         {midlineX === null ? null : (
-          <Path
-            d={`M${midlineX} 0V${box.height}`}
-            stroke={darkColors.outline}
-            strokeDasharray={[2, 4]}
+          <Stroke
+            path={`M${midlineX} 0V${box.height}`}
+            color={darkColors.outline}
+            dashArray={[1, 5]}
+            width={1}
           />
         )}
         {gaps.map(({ tracingId, path }, index) =>
           isOverlay ? (
-            <Path key={tracingId} d={path} fill={getStyle(index + 1).color} fillOpacity={0.22} />
+            <Path key={tracingId} path={path} color={getStyle(index + 1).color} opacity={0.22} />
           ) : null,
         )}
         {contours.map(({ path }, index) =>
           isOverlay || index === contourIndex ? (
-            <SeriesPath key={index} path={path} seriesStyle={getStyle(index)} />
+            <Stroke key={index} path={path} {...getStyle(index)} />
           ) : null,
         )}
         {gapMarker ? <GapMarker {...gapMarker} /> : null}
-      </Svg>
+      </Canvas>
       {orientationMarks ? <OrientationMarks kind={orientationMarks} /> : null}
     </View>
+  );
+}
+
+function Stroke({ path, color, dashArray, width = 2.5 }) {
+  return (
+    <Path
+      path={path}
+      color={color}
+      style="stroke"
+      strokeCap="round"
+      strokeJoin="round"
+      strokeWidth={width}
+    >
+      {dashArray ? <DashPathEffect intervals={dashArray} /> : null}
+    </Path>
   );
 }
 
@@ -48,18 +63,13 @@ function GapMarker({ x, baselineY, comparedY }) {
   const radius = Math.min(Math.abs(baselineY - comparedY) / 2 + 8, 22);
   return (
     <>
-      <Path
-        d={`M${x} ${baselineY}V${comparedY}`}
-        stroke={darkColors.warning}
-        strokeLinecap="round"
-        strokeWidth={2.5}
-      />
+      <Stroke path={`M${x} ${baselineY}V${comparedY}`} color={darkColors.warning} />
       <Circle
         cx={x}
         cy={(baselineY + comparedY) / 2}
         r={radius}
-        fill="none"
-        stroke={darkColors.warning}
+        color={darkColors.warning}
+        style="stroke"
         strokeWidth={1.5}
       />
     </>
