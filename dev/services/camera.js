@@ -37,7 +37,7 @@ export function createCamera(fileSystem, searchParams) {
 
   async function writeCapture(frameUrl) {
     if (state.isCaptureFailing || !state.isRunning) {
-      throw new AppError('captureFailed');
+      throw new AppError('photoNotTaken');
     }
     const path = `${fileSystem.cacheDirectory}/capture-${crypto.randomUUID()}.jpg`;
     await fileSystem.appendBase64(path, frameUrl.split(',')[1]);

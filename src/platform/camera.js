@@ -26,7 +26,7 @@ function CameraPreview({ ref, device, isActive, onRunningChange, onInterruptionC
         const { filePath } = await photoOutput.capturePhotoToFile(CAPTURE_SETTINGS, {});
         return { path: filePath };
       } catch (error) {
-        return rethrowWriteError(new AppError('captureFailed', {}, error));
+        return rethrowWriteError(new AppError('photoNotTaken', {}, error));
       }
     },
     focusAt: point => cameraRef.current.focusTo(point),

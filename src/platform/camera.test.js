@@ -95,10 +95,10 @@ describe('CameraPreview', () => {
     );
   });
 
-  test('rejects a failed capture with captureFailed', async () => {
+  test('rejects a failed capture with photoNotTaken', async () => {
     const { preview, photoOutput } = renderPreview();
     photoOutput.capturePhotoToFile.mockRejectedValue(new Error('Camera is closed.'));
-    await expect(preview.capturePhoto()).rejects.toMatchObject({ code: 'captureFailed' });
+    await expect(preview.capturePhoto()).rejects.toMatchObject({ code: 'photoNotTaken' });
   });
 
   test('focuses at a point of the view', async () => {

@@ -1,6 +1,5 @@
 // The compiler checks none of the names that JavaScript, Objective-C and Swift share.
-import strings from '../../src/i18n/en/common.json';
-import modelStrings from '../../src/i18n/en/savedModels.json';
+import strings from '../../src/i18n/en.json';
 import { findAll, listProjectFiles, readProjectFile } from './nativeFiles';
 
 const MODULE_DIRECTORY = 'ios/Witherline/UsdzViewer';
@@ -89,10 +88,10 @@ test('the capture screen reads the fields of the status event', () => {
 });
 
 describe('the string catalogue', () => {
-  const { steps, feedback } = modelStrings.saddleCapture;
+  const { steps, feedback } = strings.saddleCapture;
 
   test.each(getEnumCases('UsdzViewerError'))('has a message for the error %s', code => {
-    expect({ ...strings.errors, ...modelStrings.errors }).toHaveProperty(code);
+    expect(strings.errors).toHaveProperty(code);
   });
 
   test.each(getEnumCases('CaptureFeedback'))('has a message for the feedback %s', name => {
