@@ -7,9 +7,11 @@ const MAX_SCALE = 4;
 /** The height taken by the buttons that float over the canvas's lower edge. */
 const BUTTON_CLEARANCE_PT = 68;
 
+/** Fits the photo above the buttons, unless they take more than half of the canvas. */
 function getFitScale({ canvasSize, imageSize }) {
   'worklet';
-  return Math.min(canvasSize.width / imageSize.width, canvasSize.height / imageSize.height);
+  const clearHeight = Math.max(canvasSize.height - BUTTON_CLEARANCE_PT, canvasSize.height / 2);
+  return Math.min(canvasSize.width / imageSize.width, clearHeight / imageSize.height);
 }
 
 export function toImagePoint(transform, screenPoint) {
