@@ -1,8 +1,15 @@
 import { BASELINE_COUNT, measureHeadingRange, measureTurn } from './polyline';
+import { clamp } from './statistics';
 
 const MAX_HEADING_RANGE = 0.92 * Math.PI;
 const MIN_KINK_TURN = 0.4;
 const MIN_SHARP_TURN = 0.6;
+
+/** A kink with a greater sharpness, in radians, is a corner and not a rounded apex. */
+const MIN_CORNER_SHARPNESS = 0.35;
+
+/** No apex is sharper than this; two strokes that meet at a right angle are. */
+const MAX_APEX_SHARPNESS = 0.9;
 
 /** Sharp turns within this many points of each other belong to one apex. */
 const MAX_APEX_POINT_COUNT = 20;
@@ -19,6 +26,19 @@ export function findKinks(points) {
     .filter(isPeak);
 }
 
+/** Returns the turn at `index` less the mean turn beside it: 0 on an arc, the angle of a corner. */
+function measureSharpness(points, index) {
+  const measureTurnAt = shift => measureTurn(points, clamp(index + shift, 1, points.length - 2));
+  const sideTurn = (measureTurnAt(-BASELINE_COUNT) + measureTurnAt(BASELINE_COUNT)) / 2;
+  return Math.abs(measureTurnAt(0) - sideTurn);
+}
+
+/** Returns the number of kinks of `points` that are not a rounded apex. */
+export function countCorners(points) {
+  return findKinks(points).filter(index => measureSharpness(points, index) > MIN_CORNER_SHARPNESS)
+    .length;
+}
+
 /** Returns whether `points` never turn back and bend sharply at one place at most, one way. */
 export function hasContourShape(points) {
   const sharpTurns = points
@@ -28,6 +48,7 @@ export function hasContourShape(points) {
   const [first] = sharpTurns;
   return (
     measureHeadingRange(points) < MAX_HEADING_RANGE &&
+    sharpTurns.every(({ index }) => measureSharpness(points, index) < MAX_APEX_SHARPNESS) &&
     sharpTurns.every(
       ({ index, turn }) => turn * first.turn > 0 && index - first.index < MAX_APEX_POINT_COUNT,
     )

@@ -1,10 +1,12 @@
 import { estimateBackground } from './background';
 import { centerLine } from './centerLine';
+import { extendLine } from './extendLine';
 import { findSeeds } from './findSeeds';
 import { toGrayImage } from './grayImage';
 import { joinLines } from './joinLines';
 import { estimateNoiseLevel, readScanLines } from './scanLines';
 import { selectContour, selectTargetLine } from './selectContour';
+import { spliceLines } from './spliceLines';
 import { traceLines } from './traceLines';
 
 /** The longer side in px for which the detector's distances are chosen. */
@@ -35,7 +37,7 @@ export function* runContourStages({ data, width, height, target }) {
   const lineParts = yield* traceLines(image, background, seeds);
 
   yield 'selecting';
-  const lines = joinLines(image, lineParts);
+  const lines = joinLines(image, lineParts).concat(spliceLines(lineParts));
   const line = target
     ? selectTargetLine(image, lines, target)
     : selectContour(image, lines, background);
@@ -44,7 +46,7 @@ export function* runContourStages({ data, width, height, target }) {
   }
 
   yield 'centering';
-  return centerLine(image, line);
+  return centerLine(image, extendLine(image, background, line));
 }
 
 /**

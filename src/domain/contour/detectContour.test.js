@@ -8,6 +8,7 @@ import { getDistance } from './polyline';
 
 const PAPER = [235, 235, 230];
 const PEN = { color: [20, 30, 90], lineWidth: 3, opacity: 1 };
+const BLOT = { color: [0, 0, 0], opacity: 1 };
 
 function createArch({ centerX = 300, halfWidth = 260, top = 30, depth = 220 } = {}) {
   return samplePath(300, t => ({
@@ -66,9 +67,25 @@ describe('geometry of the result', () => {
   test('bridges a blot that hides 120 px of the line', () => {
     const arch = createArch();
     const image = drawCurves([arch]);
-    drawStroke(image, createLine(arch[80], 0, 1), { color: [0, 0, 0], lineWidth: 120, opacity: 1 });
+    drawStroke(image, createLine(arch[80], 0, 1), { ...BLOT, lineWidth: 120 });
 
     expect(isMatch(detectContour(image), arch)).toBe(true);
+  });
+
+  test('bridges an apex that a wide blot hides', () => {
+    const arch = createArch({ top: 90, depth: 260, halfWidth: 280 });
+    const image = drawCurves([arch]);
+    drawStroke(image, createLine(arch[150], 0, 80), { ...BLOT, lineWidth: 100 });
+
+    expect(measureDistance(arch[150], detectContour(image))).toBeLessThan(2);
+  });
+
+  test('recovers a short end beyond a blot', () => {
+    const arch = createArch();
+    const image = drawCurves([arch]);
+    drawStroke(image, createLine(arch[281], 0, 1), { ...BLOT, lineWidth: 84 });
+
+    expect(measureDistance(arch.at(-1), detectContour(image))).toBeLessThan(3);
   });
 
   test('leaves out a hook at the end of the line', () => {
@@ -79,6 +96,20 @@ describe('geometry of the result', () => {
     }));
 
     expect(isMatch(detectContour(drawCurves([[...arch, ...hook]])), arch)).toBe(true);
+  });
+});
+
+describe('nearly flat lines', () => {
+  test('rejects a stroke that spans 60% of the image', () => {
+    const stroke = createArch({ halfWidth: 180, top: 200, depth: 12 });
+
+    expect(detectContour(drawCurves([stroke]))).toBeNull();
+  });
+
+  test('finds a topline of the same shape that spans 90% of the image', () => {
+    const topline = createArch({ halfWidth: 270, top: 200, depth: 18 });
+
+    expect(isMatch(detectContour(drawCurves([topline])), topline)).toBe(true);
   });
 });
 

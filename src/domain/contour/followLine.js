@@ -126,13 +126,14 @@ function followDirection(scene, seed, heading, initialScore) {
   return path;
 }
 
-function toPoint({ parent, filter, score, isOnInk }) {
-  return { x: filter.x, y: filter.y, score: parent ? score - parent.score : 0, isOnInk };
+function toPoint({ parent, filter, score, isOnInk, lastValley }) {
+  const { x, y } = filter;
+  return { x, y, score: parent ? score - parent.score : 0, isOnInk, contrast: lastValley.contrast };
 }
 
 /**
  * Follows the line through `seed` to both ends, adding the work done to `scene.stepCount`. Returns
- * `{points, score, contrast, lineWidth}`; a point is `{x, y, score, isOnInk}`, one per step.
+ * `{points, score, contrast, lineWidth}`; a point is `{x, y, score, isOnInk, contrast}`.
  */
 export function followLine(scene, seed) {
   const forward = followDirection(scene, seed, seed.heading, 0);

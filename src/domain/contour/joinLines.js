@@ -3,7 +3,15 @@ import { hasContourShape } from './contourShape';
 import { findJoint, listExits } from './findJoint';
 import { getBorderDistance } from './grayImage';
 import { STEP_PX } from './lineFilter';
-import { getDistance, getPose, getTurn, interpolateGap, isStraight } from './polyline';
+import {
+  BASELINE_COUNT,
+  getDistance,
+  getPose,
+  getTurn,
+  interpolateGap,
+  isStraight,
+  sumScores,
+} from './polyline';
 import { getContrast, sampleProfile } from './profile';
 import { getRatio } from './statistics';
 
@@ -24,13 +32,17 @@ function isSamePen(first, second) {
   );
 }
 
+/** Returns the gray level of the paper beside a part, shortly before it stops at `exit`. */
+function measurePaperLevel(image, exit) {
+  const pose = getPose(exit.points, exit.index - BASELINE_COUNT, 1);
+  return Math.max(...sampleProfile(image, pose, OBSTACLE_RADIUS_PX, 1));
+}
+
 /** Returns whether most of `gap` passes marks at least as dark as a pen of `contrast`. */
-function isObstructed(image, gap, contrast) {
+function isObstructed(image, gap, contrast, paperLevel) {
   const markedCount = gap.filter((_, index) => {
     const profile = sampleProfile(image, getPose(gap, index, 1), OBSTACLE_RADIUS_PX, 1);
-    const paperLevel = Math.max(...profile);
-    const darkestLevel = Math.min(...profile);
-    return getContrast(paperLevel - darkestLevel, paperLevel) > contrast;
+    return getContrast(paperLevel - Math.min(...profile), paperLevel) > contrast;
   }).length;
   return markedCount >= MIN_OBSTRUCTED_FRACTION * gap.length;
 }
@@ -57,13 +69,13 @@ function joinParts(image, first, second) {
   const isSlight = Math.abs(getTurn(exit.heading, entryHeading)) < MAX_SLIGHT_TURN;
   const isPenSkip = isSlight && getDistance(exit, entry) < MAX_PEN_SKIP_PX;
   const isCorner = !isSlight && first.isStraight && second.isStraight;
+  const paperLevel = Math.min(measurePaperLevel(image, exit), measurePaperLevel(image, entry));
   const isPlausible =
     !isCorner &&
     gap.every(point => getBorderDistance(image, point) > STEP_PX) &&
     hasContourShape(points) &&
-    (isPenSkip || isObstructed(image, gap, contrast));
-  const score = points.reduce((sum, point) => sum + point.score, 0);
-  const line = { points, score, contrast, lineWidth };
+    (isPenSkip || isObstructed(image, gap, contrast, paperLevel));
+  const line = { points, score: sumScores(points), contrast, lineWidth };
   return isPlausible ? { first, second, cost, line } : null;
 }
 

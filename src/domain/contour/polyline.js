@@ -7,6 +7,9 @@ const MAX_STRAIGHT_BEND = 0.008;
 /** Directions are measured over this many points, which averages out the tremor of a hand. */
 export const BASELINE_COUNT = 4;
 
+/** Bounds the tangents of a bridge whose ends point far away from its chord. */
+const MIN_TANGENT_COSINE = 0.5;
+
 export const getDistance = (start, end) =>
   Math.sqrt((end.x - start.x) ** 2 + (end.y - start.y) ** 2);
 
@@ -24,6 +27,8 @@ export function getPose(points, index, radius) {
   return { x: points[index].x, y: points[index].y, heading: getHeading(before, after) };
 }
 
+export const sumScores = points => points.reduce((sum, { score }) => sum + score, 0);
+
 /** Returns the longer side of the bounding box of `points`. */
 export function measureSpan(points) {
   const xs = points.map(({ x }) => x);
@@ -31,16 +36,19 @@ export function measureSpan(points) {
   return Math.max(Math.max(...xs) - Math.min(...xs), Math.max(...ys) - Math.min(...ys));
 }
 
-/** Returns whether a line keeps to a chord, ignoring a short hook at either end. */
-export function isStraight({ points, lineWidth }) {
+/** Returns how far `points` depart from a chord in px, ignoring a short hook at either end. */
+export function measureBend(points) {
   const margin = Math.floor(points.length / 10);
   const start = points[margin];
   const end = points[points.length - 1 - margin];
   const chordX = end.x - start.x;
   const chordY = end.y - start.y;
   const areas = points.map(({ x, y }) => Math.abs((x - start.x) * chordY - (y - start.y) * chordX));
-  const bend = getQuantile(areas, 0.85) / getDistance(start, end);
-  return bend < MAX_STRAIGHT_BEND * measureSpan(points) + lineWidth / 3;
+  return getQuantile(areas, 0.85) / getDistance(start, end);
+}
+
+export function isStraight({ points, lineWidth }) {
+  return measureBend(points) < MAX_STRAIGHT_BEND * measureSpan(points) + lineWidth / 3;
 }
 
 /** Returns the angle between the two most different directions in which `points` run. */
@@ -76,16 +84,21 @@ export function isNear(point, points, distance) {
 
 /**
  * Returns the points, about `spacing` px apart, strictly between the poses `start` and `end` on
- * the cubic Hermite curve that leaves and arrives at their headings.
+ * the cubic Hermite curve that leaves and arrives at their headings. Its tangents have the lengths
+ * of a parabola's, so a hidden apex keeps its height.
  */
 export function interpolateGap(start, end, spacing) {
   const length = getDistance(start, end);
+  const chordHeading = getHeading(start, end);
+  const getTangentLength = ({ heading }) =>
+    length / Math.max(MIN_TANGENT_COSINE, Math.cos(heading - chordHeading));
+  const [startLength, endLength] = [start, end].map(getTangentLength);
   const segmentCount = Math.max(1, Math.round(length / spacing));
   return Array.from({ length: segmentCount - 1 }, (_, index) => {
     const t = (index + 1) / segmentCount;
     const blend = t * t * (3 - 2 * t);
-    const startPull = length * t * (1 - t) * (1 - t);
-    const endPull = length * t * t * (t - 1);
+    const startPull = startLength * t * (1 - t) * (1 - t);
+    const endPull = endLength * t * t * (t - 1);
     const interpolate = (key, project) =>
       start[key] +
       blend * (end[key] - start[key]) +

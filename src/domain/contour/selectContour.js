@@ -1,8 +1,16 @@
-import { findKinks, hasContourShape } from './contourShape';
+import { countCorners, hasContourShape } from './contourShape';
 import { STEP_PX } from './lineFilter';
-import { getDistance, getPose, isNear, isStraight, measureSpan } from './polyline';
+import {
+  getDistance,
+  getPose,
+  isNear,
+  isStraight,
+  measureBend,
+  measureSpan,
+  sumScores,
+} from './polyline';
 import { measureCrossSection } from './profile';
-import { clamp, getMedian, getQuantile } from './statistics';
+import { clamp, getMedian, getQuantile, getRatio } from './statistics';
 import { isCutEnd, trimHooks } from './trimHooks';
 
 /** A contour spans at least this fraction of the image's longer side; handwriting does not. */
@@ -10,17 +18,22 @@ const MIN_SPAN_FRACTION = 0.5;
 const MIN_TARGET_SPAN_FRACTION = 0.1;
 const MIN_EVIDENCE_PER_POINT = 0.3;
 
+/** A line that bends by less than MAX_FLAT_BEND of its span must span more of the image. */
+const MAX_FLAT_BEND = 0.025;
+const MIN_FLAT_SPAN_FRACTION = 0.7;
+
 /** A curve that the user framed is preferred to a neighbouring one that the frame cuts. */
 const CUT_END_WEIGHT = 0.85;
 
-/** A kink often marks where the search left the pen line for a mark that crosses it. */
-const KINK_WEIGHT = 0.8;
+/** A corner often marks where the search left the pen line for a mark that crosses it. */
+const CORNER_WEIGHT = 0.9;
 
 /** Near a tap, a contour is preferred to a straight line or a scribble. */
 const ODD_SHAPE_WEIGHT = 0.25;
 
 /** Two lines are variants of one pen line if they share this fraction of their points. */
 const MIN_SHARED_FRACTION = 0.6;
+const MAX_PEN_CONTRAST_RATIO = 1.5;
 
 /** Wood grain lies on a surface much darker than the paper, among parallel lines like itself. */
 const MAX_GRAIN_BRIGHTNESS = 0.6;
@@ -32,7 +45,16 @@ const sumEvidence = points => points.reduce((sum, { score }) => sum + clamp(scor
 
 const isCurved = line => !isStraight(line) && hasContourShape(line.points);
 
-const getKinkWeight = points => KINK_WEIGHT ** findKinks(points).length;
+const getCornerWeight = points => CORNER_WEIGHT ** countCorners(points);
+
+/** Returns whether a line is as flat as a freehand straight stroke and too short for a topline. */
+function isFreehandStroke(image, { points }) {
+  const span = measureSpan(points);
+  return (
+    span < MIN_FLAT_SPAN_FRACTION * Math.max(image.width, image.height) &&
+    measureBend(points) < MAX_FLAT_BEND * span
+  );
+}
 
 /** Returns the line with the highest positive rating, or null. */
 function findBest(lines, rate) {
@@ -58,17 +80,23 @@ function rateLine(image, { points }) {
   const cutEndCount = [points[0], points[points.length - 1]].filter(end =>
     isCutEnd(image, end),
   ).length;
-  return sumEvidence(points) * CUT_END_WEIGHT ** cutEndCount * getKinkWeight(points);
+  return sumEvidence(points) * CUT_END_WEIGHT ** cutEndCount * getCornerWeight(points);
+}
+
+/** Rates a line against its variants. One pen draws a contour, so other ink earns nothing. */
+function rateVariant({ points, contrast }) {
+  const penPoints = points.filter(
+    point => point.score <= 0 || getRatio(point.contrast, contrast) < MAX_PEN_CONTRAST_RATIO,
+  );
+  return sumScores(penPoints) * getCornerWeight(points);
 }
 
 /** Returns the best of the `candidates` that share most of `line`: other seeds traced it too. */
 function selectVariant(line, candidates) {
-  const rateVariant = ({ points }) =>
-    points.reduce((sum, { score }) => sum + score, 0) * getKinkWeight(points);
   const isVariant = ({ points }) =>
     line.points.filter(point => isNear(point, points, STEP_PX)).length >=
     MIN_SHARED_FRACTION * line.points.length;
-  return findBest(candidates.filter(isVariant), rateVariant);
+  return findBest(candidates.filter(isVariant), rateVariant) ?? line;
 }
 
 /** Returns the lines, without their hooks, that are well inked and span at least `minSpan` px. */
@@ -85,7 +113,10 @@ function listLongLines(image, lines, minSpan) {
 export function selectContour(image, lines, { paperLevel }) {
   const minSpan = MIN_SPAN_FRACTION * Math.max(image.width, image.height);
   const candidates = listLongLines(image, lines, minSpan).filter(
-    candidate => isCurved(candidate) && !isGrain(image, candidate, paperLevel),
+    candidate =>
+      isCurved(candidate) &&
+      !isFreehandStroke(image, candidate) &&
+      !isGrain(image, candidate, paperLevel),
   );
   const line = findBest(candidates, candidate => rateLine(image, candidate));
   return line && selectVariant(line, candidates);
