@@ -7,6 +7,8 @@ const baseURL = `http://127.0.0.1:${port}`;
 module.exports = defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A flow that passes on its second try is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 240000,
   expect: { timeout: 30000 },

@@ -1,5 +1,5 @@
 import { PortalProvider } from '@gorhom/portal';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const OpenSheetCountContext = createContext(null);
@@ -24,7 +24,7 @@ export function SheetHost({ children }) {
 /** Counts the calling component as an open sheet while it is mounted. */
 export function useSheetRegistration() {
   const setOpenSheetCount = useContext(OpenSheetCountContext);
-  useEffect(() => {
+  useLayoutEffect(() => {
     setOpenSheetCount(count => count + 1);
     return () => setOpenSheetCount(count => count - 1);
   }, [setOpenSheetCount]);
