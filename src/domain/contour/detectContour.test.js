@@ -106,6 +106,12 @@ describe('nearly flat lines', () => {
     expect(detectContour(drawCurves([stroke]))).toBeNull();
   });
 
+  test('finds a straight flank whose apex the image cuts', () => {
+    const flank = samplePath(300, t => ({ x: 560 * t, y: 0.65 * Math.hypot(560 * t, 30) + 10 }));
+
+    expect(isMatch(detectContour(drawCurves([flank])), flank)).toBe(true);
+  });
+
   test('finds a topline of the same shape that spans 90% of the image', () => {
     const topline = createArch({ halfWidth: 270, top: 200, depth: 18 });
 

@@ -3,7 +3,7 @@ import { findKinks } from './contourShape';
 import { STEP_PX } from './lineFilter';
 import { BASELINE_COUNT, getDistance, getHeading, getTurn } from './polyline';
 
-const MAX_GAP_PX = 220;
+const MAX_GAP_PX = 300;
 
 /** A part may lose this many points at the joint, where it can stray into the obstacle. */
 const MAX_TRIM_COUNT = 12;
@@ -22,7 +22,7 @@ const ASYMMETRY_COST = 40;
 const MAX_JOINT_COST = 42;
 
 /** A short or faint part justifies only a cheap joint. */
-const MAX_COST_TO_SCORE = 0.7;
+const MAX_COST_TO_SCORE = 0.8;
 
 function createExit(points, index, cost) {
   const { x, y } = points[index];

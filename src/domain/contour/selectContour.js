@@ -1,14 +1,7 @@
 import { countCorners, hasContourShape } from './contourShape';
+import { isCutFlank, isFreehandStroke } from './flatLines';
 import { STEP_PX } from './lineFilter';
-import {
-  getDistance,
-  getPose,
-  isNear,
-  isStraight,
-  measureBend,
-  measureSpan,
-  sumScores,
-} from './polyline';
+import { getDistance, getPose, isNear, isStraight, measureSpan, sumScores } from './polyline';
 import { measureCrossSection } from './profile';
 import { clamp, getMedian, getQuantile, getRatio } from './statistics';
 import { isCutEnd, trimHooks } from './trimHooks';
@@ -17,10 +10,6 @@ import { isCutEnd, trimHooks } from './trimHooks';
 const MIN_SPAN_FRACTION = 0.5;
 const MIN_TARGET_SPAN_FRACTION = 0.1;
 const MIN_EVIDENCE_PER_POINT = 0.3;
-
-/** A line that bends by less than MAX_FLAT_BEND of its span must span more of the image. */
-const MAX_FLAT_BEND = 0.025;
-const MIN_FLAT_SPAN_FRACTION = 0.7;
 
 /** A curve that the user framed is preferred to a neighbouring one that the frame cuts. */
 const CUT_END_WEIGHT = 0.85;
@@ -46,15 +35,6 @@ const sumEvidence = points => points.reduce((sum, { score }) => sum + clamp(scor
 const isCurved = line => !isStraight(line) && hasContourShape(line.points);
 
 const getCornerWeight = points => CORNER_WEIGHT ** countCorners(points);
-
-/** Returns whether a line is as flat as a freehand straight stroke and too short for a topline. */
-function isFreehandStroke(image, { points }) {
-  const span = measureSpan(points);
-  return (
-    span < MIN_FLAT_SPAN_FRACTION * Math.max(image.width, image.height) &&
-    measureBend(points) < MAX_FLAT_BEND * span
-  );
-}
 
 /** Returns the line with the highest positive rating, or null. */
 function findBest(lines, rate) {
@@ -114,7 +94,7 @@ export function selectContour(image, lines, { paperLevel }) {
   const minSpan = MIN_SPAN_FRACTION * Math.max(image.width, image.height);
   const candidates = listLongLines(image, lines, minSpan).filter(
     candidate =>
-      isCurved(candidate) &&
+      (isCurved(candidate) || isCutFlank(image, candidate)) &&
       !isFreehandStroke(image, candidate) &&
       !isGrain(image, candidate, paperLevel),
   );
