@@ -1,9 +1,10 @@
 // Moves a followed line onto the centre of the ink, to a fraction of a pixel.
+import { clamp } from '../clamp';
 import { getBorderDistance } from './grayImage';
 import { getDistance, getHeading, getPose, interpolateGap } from './polyline';
 import { getContrast, getPaperOffset, offsetPose, sampleProfile } from './profile';
 import { smoothSeries } from './smoothSeries';
-import { clamp, getMedian } from './statistics';
+import { getMedian } from './statistics';
 
 const SPACING_PX = 3;
 const ROW_COUNT = 2;

@@ -1,5 +1,5 @@
+import { clamp } from '../clamp';
 import { BASELINE_COUNT, measureHeadingRange, measureTurn } from './polyline';
-import { clamp } from './statistics';
 
 const MAX_HEADING_RANGE = 0.92 * Math.PI;
 const MIN_KINK_TURN = 0.4;

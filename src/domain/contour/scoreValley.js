@@ -1,7 +1,7 @@
 // The score of one step along a line. Positive values are evidence of the pen being followed.
+import { clamp } from '../clamp';
 import { getNoiseRatio, getRulingRatio } from './background';
 import { getOffsetVariance } from './lineFilter';
-import { clamp } from './statistics';
 
 /** A step without a valley crosses either bare paper or other ink, which may hide the line. */
 const BARE_GAP_SCORE = -1;

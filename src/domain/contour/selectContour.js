@@ -1,9 +1,10 @@
+import { clamp } from '../clamp';
 import { countCorners, hasContourShape } from './contourShape';
 import { isCutFlank, isFreehandStroke } from './flatLines';
 import { STEP_PX } from './lineFilter';
 import { getDistance, getPose, isNear, isStraight, measureSpan, sumScores } from './polyline';
 import { measureCrossSection } from './profile';
-import { clamp, getMedian, getQuantile, getRatio } from './statistics';
+import { getMedian, getQuantile, getRatio } from './statistics';
 import { isCutEnd, trimHooks } from './trimHooks';
 
 /** A contour spans at least this fraction of the image's longer side; handwriting does not. */

@@ -1,5 +1,3 @@
-export const clamp = (value, min, max) => Math.max(min, Math.min(max, value));
-
 /** Returns the element at `fraction` (0 to 1) of the sorted `values`, or 0 if there are none. */
 export function getQuantile(values, fraction) {
   const sortedValues = Float64Array.from(values).sort();
