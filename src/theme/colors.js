@@ -16,7 +16,6 @@ export const lightColors = {
   scrim: '#0D0F1299',
   accentShadow: '#08734F40',
   thumb: '#FFFFFF',
-  transparent: '#00000000',
 };
 
 export const darkColors = {
@@ -37,5 +36,4 @@ export const darkColors = {
   scrim: '#000000B3',
   accentShadow: '#00000000',
   thumb: '#FFFFFF',
-  transparent: '#00000000',
 };
